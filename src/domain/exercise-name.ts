@@ -1,0 +1,31 @@
+/** Stored in English in every language, and translated for display. */
+export const UNNAMED_EXERCISE = 'Unnamed lift';
+
+/** In UTF-16 code units, as TextInput's `maxLength` counts them. */
+export const MAX_EXERCISE_NAME_LENGTH = 40;
+
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
+
+/** Trims `text`, collapses inner whitespace and composes accents. */
+export function cleanExerciseText(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a key that is equal for names that differ only by case or spacing. */
+export function getExerciseKey(name: string): string {
+  return cleanExerciseText(name).toLowerCase();
+}
+
+export function isUnnamedExercise(name: string): boolean {
+  return getExerciseKey(name) === UNNAMED_EXERCISE.toLowerCase();
+}
+
+/** Returns a valid `LogEntry.exercise` for any `text`, truncating it if needed. */
+export function createExerciseName(text: string): string {
+  const name = cleanExerciseText(text)
+    .slice(0, MAX_EXERCISE_NAME_LENGTH)
+    .replace(TRAILING_HIGH_SURROGATE_PATTERN, '')
+    .trimEnd();
+
+  return name === '' || isUnnamedExercise(name) ? UNNAMED_EXERCISE : name;
+}

@@ -1,0 +1,21 @@
+import type { Log, LogEntry } from '@/domain/log-entry';
+
+export function calculateVolumeKg(log: Log): number {
+  return log.reduce(
+    (volumeKg, entry) => volumeKg + entry.weightKg * entry.reps,
+    0
+  );
+}
+
+/** Returns the entry with the highest estimate; a tie resolves to the oldest. */
+export function findBestEntry(log: Log): LogEntry | undefined {
+  let bestEntry: LogEntry | undefined;
+
+  for (const entry of log) {
+    if (!bestEntry || entry.e1rmKg > bestEntry.e1rmKg) {
+      bestEntry = entry;
+    }
+  }
+
+  return bestEntry;
+}
