@@ -1,0 +1,91 @@
+import { parseISO } from 'date-fns/parseISO';
+import { MAX_EXERCISE_NAME_LENGTH } from '@/domain/exercise-name';
+import type { Log, LogEntry } from '@/domain/log-entry';
+import { sortEntries } from '@/domain/log-order';
+import { MAX_REPS } from '@/domain/one-rep-max';
+import { MAX_WEIGHT } from '@/domain/units';
+import { isRecord } from '@/storage/type-guards';
+
+const MAX_ESTIMATE_KG = 2 * MAX_WEIGHT.kg;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const CANONICAL_TIME_PATTERN = /^T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
+const ISO_TIMESTAMP_PATTERN =
+  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
+
+function hasEntryFields(value: unknown): value is LogEntry {
+  if (!isRecord(value)) {
+    return false;
+  }
+
+  const { id, exercise, weightKg, reps, e1rmKg, createdAt } = value;
+
+  return (
+    typeof id === 'string' &&
+    id !== '' &&
+    typeof exercise === 'string' &&
+    exercise.trim() !== '' &&
+    exercise.length <= MAX_EXERCISE_NAME_LENGTH &&
+    typeof weightKg === 'number' &&
+    weightKg > 0 &&
+    weightKg <= MAX_WEIGHT.kg &&
+    typeof reps === 'number' &&
+    reps >= 1 &&
+    reps <= MAX_REPS &&
+    reps % 1 === 0 &&
+    typeof e1rmKg === 'number' &&
+    e1rmKg > 0 &&
+    e1rmKg <= MAX_ESTIMATE_KG &&
+    typeof createdAt === 'string'
+  );
+}
+
+/** Returns an ISO 8601 `timestamp` in `Date.toISOString` form, or null if invalid. */
+function normalizeTimestamp(timestamp: string): string | null {
+  // `toJSON` returns null for an invalid date, such as February 30.
+  const normalized: string | null = ISO_TIMESTAMP_PATTERN.test(timestamp)
+    ? parseISO(timestamp).toJSON()
+    : null;
+
+  // A UTC offset can move the year out of the pattern's range.
+  return normalized !== null && ISO_TIMESTAMP_PATTERN.test(normalized)
+    ? normalized
+    : null;
+}
+
+/** Returns the log in `value`, or null if an entry is invalid or an id repeats. */
+export function parseEntries(value: unknown): Log | null {
+  if (!Array.isArray(value) || !value.every(hasEntryFields)) {
+    return null;
+  }
+
+  if (new Set(value.map(({ id }) => id)).size < value.length) {
+    return null;
+  }
+
+  let previousTimestamp = '';
+  let validatedDate: string | null = null;
+  let isOrdered = true;
+
+  for (const entry of value) {
+    // Parsing a date is slow, so entries that repeat the previous date skip it.
+    const isKnownValid =
+      entry.createdAt.slice(0, DATE_LENGTH) === validatedDate &&
+      CANONICAL_TIME_PATTERN.test(entry.createdAt.slice(DATE_LENGTH));
+
+    if (!isKnownValid) {
+      const timestamp = normalizeTimestamp(entry.createdAt);
+
+      if (timestamp === null) {
+        return null;
+      }
+
+      entry.createdAt = timestamp;
+      validatedDate = timestamp.slice(0, DATE_LENGTH);
+    }
+
+    isOrdered &&= previousTimestamp <= entry.createdAt;
+    previousTimestamp = entry.createdAt;
+  }
+
+  return isOrdered ? value : sortEntries(value);
+}
