@@ -1,6 +1,12 @@
-import { createExerciseName, getExerciseKey } from '@/domain/exercise-name';
+import {
+  createExerciseName,
+  getExerciseKey,
+  UNNAMED_EXERCISE
+} from '@/domain/exercise-name';
 import type { Log, LogEntry } from '@/domain/log-entry';
 import { memoizeByLog } from '@/domain/memoize-by-log';
+
+const MAX_SUGGESTION_COUNT = 12;
 
 export interface Exercise {
   key: string;
@@ -77,4 +83,16 @@ export function resolveExerciseName(log: Log, text: string): string {
   const name = createExerciseName(text);
 
   return findExercise(log, name)?.name ?? name;
+}
+
+/**
+ * Returns the named exercises that match `text`, the most recent first. A
+ * complete name filters nothing, so the next exercise stays one tap away.
+ */
+export function suggestExercises(log: Log, text: string): Exercise[] {
+  const query = findExercise(log, text) ? '' : text;
+
+  return searchExercises(log, query)
+    .filter(({ name }) => name !== UNNAMED_EXERCISE)
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,4 +1,5 @@
 import { MAX_REPS } from '@/domain/one-rep-max';
+import { roundHalfUp } from '@/domain/rounding';
 import { MAX_WEIGHT, type Unit } from '@/domain/units';
 
 /** `value` and `error` are both null for an empty field. */

@@ -35,16 +35,47 @@ export function groupByDay(log: Log): TrainingDay[] {
   return days;
 }
 
+function countEntriesBeforeDay(log: Log, day: Date | string): number {
+  return countEntriesBefore(log, startOfDay(day).toISOString());
+}
+
+/** Returns the newest `entryCount` entries, and the rest of the oldest one's day. */
+export function getRecentEntries(log: Log, entryCount: number): Log {
+  const oldestEntry = log.at(-entryCount);
+
+  return oldestEntry
+    ? log.slice(countEntriesBeforeDay(log, oldestEntry.createdAt))
+    : log;
+}
+
 /** Returns the entries of the last day in `log` before the day of `today`. */
 export function getPreviousDayEntries(log: Log, today: Date): Log {
-  const endIndex = countEntriesBefore(log, startOfDay(today).toISOString());
+  const endIndex = countEntriesBeforeDay(log, today);
   const lastEntry = log[endIndex - 1];
 
-  if (!lastEntry) {
-    return [];
+  return lastEntry
+    ? log.slice(countEntriesBeforeDay(log, lastEntry.createdAt), endIndex)
+    : [];
+}
+
+export interface WeightGroup {
+  weightKg: number;
+  repCounts: number[];
+}
+
+/** Groups consecutive entries that have the same weight. */
+export function groupByWeight(entries: Log): WeightGroup[] {
+  const groups: WeightGroup[] = [];
+
+  for (const { weightKg, reps } of entries) {
+    const lastGroup = groups.at(-1);
+
+    if (lastGroup?.weightKg === weightKg) {
+      lastGroup.repCounts.push(reps);
+    } else {
+      groups.push({ weightKg, repCounts: [reps] });
+    }
   }
 
-  const dayTimestamp = startOfDay(lastEntry.createdAt).toISOString();
-
-  return log.slice(countEntriesBefore(log, dayTimestamp), endIndex);
+  return groups;
 }

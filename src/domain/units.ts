@@ -5,6 +5,9 @@ export type Unit = (typeof UNITS)[number];
 
 export const MAX_WEIGHT: Record<Unit, number> = { kg: 1000, lb: 2200 };
 
+/** What a weight field's − and + buttons add. */
+export const WEIGHT_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
+
 const KG_PER_LB = 0.45359237;
 const ESTIMATE_STEP: Record<Unit, number> = { kg: 0.5, lb: 1 };
 const CONVERSION_TOLERANCE = 1e-9;
