@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { NumberField } from '@/components/ui/number-field';
+import { stepInput, type WeightError } from '@/domain/number-input';
+import { MAX_WEIGHT, WEIGHT_STEP, type Unit } from '@/domain/units';
+import {
+  getDraftContent,
+  resolveWeightDraft,
+  type WeightDraft
+} from '@/domain/weight-draft';
+import type { Messages } from '@/i18n/en';
+import { useLocale } from '@/i18n/locale';
+
+export function getWeightErrorMessage(
+  error: WeightError,
+  maximumText: string,
+  messages: Messages
+): string {
+  return error === 'aboveMaximum'
+    ? messages.fields.weightAboveMaximum(maximumText)
+    : messages.fields.weightErrors[error];
+}
+
+interface WeightFieldProps {
+  label: string;
+  unit: Unit;
+  draft: WeightDraft;
+  onChange: (draft: WeightDraft) => void;
+}
+
+export function WeightField({
+  label,
+  unit,
+  draft,
+  onChange
+}: WeightFieldProps): ReactNode {
+  const { messages, formatFieldNumber, formatWeight } = useLocale();
+  const { error } = resolveWeightDraft(draft);
+  const content = getDraftContent(draft, unit);
+  const text =
+    typeof content === 'number' ? formatFieldNumber(content) : content;
+  const maximum = MAX_WEIGHT[unit];
+
+  return (
+    <NumberField
+      label={label}
+      unitLabel={messages.common.units[unit]}
+      inputMode="decimal"
+      text={text}
+      errorMessage={
+        error &&
+        getWeightErrorMessage(error, formatWeight(maximum, unit), messages)
+      }
+      decreasedValue={stepInput(text, -WEIGHT_STEP[unit], maximum)}
+      increasedValue={stepInput(text, WEIGHT_STEP[unit], maximum)}
+      onChangeText={nextText => onChange({ text: nextText, unit })}
+    />
+  );
+}
