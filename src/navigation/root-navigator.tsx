@@ -1,0 +1,68 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { EditEntryScreen } from '@/features/log/screens/edit-entry-screen';
+import { useLocale } from '@/i18n/locale';
+import type { StackParamList } from '@/lib/routes';
+import { TabNavigator } from '@/navigation/tab-navigator';
+import { useTheme, type Theme } from '@/theme/theme';
+import { TEXT_STYLES } from '@/theme/typography';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function createNavigationTheme({
+  colorScheme,
+  colors
+}: Theme): NavigationTheme {
+  return {
+    dark: colorScheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accentText,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.accent
+    }
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const { messages } = useLocale();
+  const { fontFamily, fontSize } = TEXT_STYLES.subheading;
+
+  return (
+    <NavigationContainer
+      theme={createNavigationTheme(theme)}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerBackButtonDisplayMode: 'minimal',
+          headerBackTitle: messages.common.back,
+          headerShadowVisible: false,
+          headerStyle: { backgroundColor: theme.colors.background },
+          headerTintColor: theme.colors.text,
+          headerTitleStyle: { fontFamily, fontSize }
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name="EditEntry"
+          component={EditEntryScreen}
+          options={{ title: messages.log.editTitle }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

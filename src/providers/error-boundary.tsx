@@ -1,0 +1,26 @@
+import { Component, type ReactNode } from 'react';
+import { CrashScreen } from '@/features/recovery/screens/crash-screen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Sits below the store, so a retry keeps changes that are not saved yet. */
+export class ErrorBoundary extends Component<
+  { children: ReactNode },
+  ErrorBoundaryState
+> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (this.state.hasError) {
+      return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+    }
+
+    return this.props.children;
+  }
+}
