@@ -1,0 +1,33 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
+import { playHaptic } from '@/device/haptics';
+import { SystemDateTimePicker } from '@/device/system-date-time-picker';
+import type { Device } from '@/lib/device';
+
+const KEEP_AWAKE_TAG = 'rest-timer';
+
+function keepScreenAwake(): () => void {
+  // Both calls reject on Android while no activity exists, when there is no screen to keep on.
+  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => {});
+
+  return () => {
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
+  };
+}
+
+export function createPhoneDevice(): Device {
+  return {
+    locale: {
+      languageCode: getLocales()[0].languageCode,
+      uses24HourClock: getCalendars()[0].uses24hourClock ?? false
+    },
+    playHaptic,
+    setNativeTheme: preference =>
+      Appearance.setColorScheme(
+        preference === 'system' ? 'unspecified' : preference
+      ),
+    keepScreenAwake,
+    DateTimePicker: SystemDateTimePicker
+  };
+}
