@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   device: ['storage', 'domain', 'i18n', 'theme', 'lib', 'components/ui'],
   store: ['storage', 'domain', 'lib'],
   'components/ui': ['theme', 'i18n', 'lib'],
-  'components/fields': ['components/ui', 'domain', 'theme', 'i18n', 'lib'],
+  'components/weight': ['components/ui', 'domain', 'theme', 'i18n', 'lib'],
   'features/plates': ['store', 'domain', 'components', 'theme', 'i18n', 'lib'],
   features: ['store', 'storage', 'domain', 'components', 'theme', 'i18n', 'lib']
 };

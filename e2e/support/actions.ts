@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+interface OpenAppOptions {
+  /** The stored file's initial content, without its version. */
+  storedFile?: { settings?: object; entries?: readonly object[] };
+  query?: string;
+}
+
+export async function openApp(
+  page: Page,
+  { storedFile, query = '' }: OpenAppOptions = {}
+): Promise<void> {
+  if (storedFile) {
+    await page.addInitScript(
+      text =>
+        localStorage.setItem(
+          'chalkset.json',
+          localStorage.getItem('chalkset.json') ?? text
+        ),
+      JSON.stringify({ version: 1, entries: [], ...storedFile })
+    );
+  }
+
+  await page.goto(`/${query}`);
+  await page.getByRole('tablist').waitFor();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function pressButton(
+  page: Page,
+  name: string | RegExp
+): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function selectOption(
+  page: Page,
+  name: string | RegExp
+): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function fillField(
+  page: Page,
+  name: string | RegExp,
+  text: string
+): Promise<void> {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getEntryRowLabels,
+  openTab,
+  pressButton,
+  saveSet,
+  selectOption,
+  swipeEntry
+} from '../support/actions';
+import { buildEntry } from '../support/factories';
+import { renderApp } from '../support/render-app';
+
+const squat = buildEntry({
+  weightKg: 100,
+  reps: 5,
+  createdAt: '2026-06-15T10:00'
+});
+const bench = buildEntry({
+  exercise: 'Bench',
+  weightKg: 80,
+  reps: 10,
+  createdAt: '2026-06-15T10:05'
+});
+
+test('a fresh install has an empty log', async () => {
+  await renderApp();
+
+  await openTab('Log');
+
+  expect(screen.getByText('No sets logged yet')).toBeVisible();
+});
+
+test('the stats cover the saved sets', async () => {
+  await renderApp();
+
+  await saveSet({ weight: '100', reps: '5' });
+  await saveSet({ weight: '80', reps: '10' });
+  await openTab('Log');
+
+  expect(screen.getByLabelText(/^Total volume/)).toHaveTextContent(/1,300 kg$/);
+  expect(screen.getByLabelText('Entries, 2')).toBeVisible();
+  expect(screen.getByLabelText(/^Best estimated 1RM/)).toHaveTextContent(
+    /114\.5 kg/
+  );
+});
+
+test('a swipe deletes the entry and updates the stats', async () => {
+  await renderApp({ entries: [squat, bench] });
+  await openTab('Log');
+
+  await swipeEntry(squat);
+
+  expect(getEntryRowLabels()).toEqual([
+    'Bench, 80 kg × 10, 1RM 106.5 kg, 10:05'
+  ]);
+  expect(screen.getByLabelText('Total volume, 800 kg')).toBeVisible();
+});
+
+test('Undo restores a deleted entry with its id and time', async () => {
+  const { readStoredFile } = await renderApp({ entries: [squat, bench] });
+  await openTab('Log');
+  await swipeEntry(squat);
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('100 kg × 5')).toBeVisible();
+  expect((await readStoredFile()).entries).toEqual([squat, bench]);
+});
+
+test('the log shows 100 kg as 220.5 lb', async () => {
+  await renderApp({ entries: [squat] });
+
+  await openTab('Settings');
+  await selectOption('lb');
+  await openTab('Log');
+
+  expect(screen.getByText('220.5 lb × 5')).toBeVisible();
+});
+
+test('switching the unit and back leaves the entries unchanged', async () => {
+  const { readStoredFile } = await renderApp({ entries: [squat] });
+
+  await openTab('Settings');
+  await selectOption('lb');
+  await selectOption('kg');
+  await openTab('Log');
+
+  expect(screen.getByText('100 kg × 5')).toBeVisible();
+  expect((await readStoredFile()).entries).toEqual([squat]);
+});

@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId
+} from 'react-native-gesture-handler/jest-utils';
+import { Platform } from 'react-native';
+import { advanceTime } from './render-app';
+
+async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime(0);
+}
+
+export async function pressButton(name) {
+  await pressElement(screen.getByRole('button', { name }));
+}
+
+export async function selectOption(name) {
+  await pressElement(screen.getByRole('radio', { name }));
+}
+
+export async function openTab(name) {
+  // The tab bar is rendered after the screen, whose buttons may have the same name on iOS.
+  await pressElement(
+    screen
+      .getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name })
+      .at(-1)
+  );
+}
+
+export function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Types the given values into the 1RM form or the edit form. */
+export function enterSet({ exercise, weight, reps }) {
+  const fields = [
+    ['Exercise', exercise],
+    [/^Weight, /, weight],
+    ['Reps', reps]
+  ];
+
+  for (const [label, text] of fields.filter(([, text]) => text !== undefined)) {
+    fillField(label, text);
+  }
+}
+
+export async function saveSet(values) {
+  enterSet(values);
+  await pressButton('Save to log');
+}
+
+export async function swipeEntry(
+  entry,
+  { translationX = -200, finalState = State.END } = {}
+) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: -15 },
+      { translationX },
+      { state: finalState, translationX, velocityX: 0 }
+    ])
+  );
+  await advanceTime(200);
+}
+
+/** Returns what a screen reader says for each mounted log row, from the top. */
+export function getEntryRowLabels() {
+  return screen
+    .queryAllByHintText('Opens the set for editing')
+    .sort((first, second) => getListIndex(first) - getListIndex(second))
+    .map(row => row.props.accessibilityLabel.replaceAll('\u00a0', ' '));
+}
+
+/** FlashList recycles cells, so their order in the tree is not their order on screen. */
+function getListIndex(element) {
+  return element.props.index ?? getListIndex(element.parent);
+}
