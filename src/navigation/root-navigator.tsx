@@ -6,6 +6,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { EditEntryScreen } from '@/features/log/screens/edit-entry-screen';
+import { PlateInventoryScreen } from '@/features/plates/screens/plate-inventory-screen';
+import { ExerciseProgressScreen } from '@/features/progress/screens/exercise-progress-screen';
+import { RenameExerciseScreen } from '@/features/progress/screens/rename-exercise-screen';
 import { useLocale } from '@/i18n/locale';
 import type { StackParamList } from '@/lib/routes';
 import { TabNavigator } from '@/navigation/tab-navigator';
@@ -61,6 +64,21 @@ export function RootNavigator(): ReactNode {
           name="EditEntry"
           component={EditEntryScreen}
           options={{ title: messages.log.editTitle }}
+        />
+        <Stack.Screen
+          name="PlateInventory"
+          component={PlateInventoryScreen}
+          options={{ title: messages.plates.inventoryTitle }}
+        />
+        <Stack.Screen
+          name="ExerciseProgress"
+          component={ExerciseProgressScreen}
+          options={{ title: messages.progress.title }}
+        />
+        <Stack.Screen
+          name="RenameExercise"
+          component={RenameExerciseScreen}
+          options={{ title: messages.progress.renameTitle }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -11,7 +11,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { LogScreen } from '@/features/log/screens/log-screen';
 import { OneRepMaxScreen } from '@/features/one-rep-max/screens/one-rep-max-screen';
+import { PlatesScreen } from '@/features/plates/screens/plates-screen';
+import { RestTimer } from '@/features/rest-timer/components/rest-timer';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
+import { WarmupScreen } from '@/features/warmup/screens/warmup-screen';
 import { useLocale } from '@/i18n/locale';
 import type { TabParamList } from '@/lib/routes';
 import { TabHeader } from '@/navigation/tab-header';
@@ -24,6 +27,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TAB_BAR_HEIGHT = 60;
 /** Gives a long label, such as "Налаштування", more than a fifth of the bar. */
 const MIN_WIDTH_PER_CHARACTER = 8;
+
+const CALCULATOR_TABS: (keyof TabParamList)[] = [
+  'OneRepMax',
+  'Plates',
+  'Warmup'
+];
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   OneRepMax: Calculator,
@@ -43,7 +52,11 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         title: tabs[route.name],
-        header: () => <TabHeader title={tabs[route.name]} />,
+        header: () => (
+          <TabHeader title={tabs[route.name]}>
+            {CALCULATOR_TABS.includes(route.name) && <RestTimer />}
+          </TabHeader>
+        ),
         // Without it, iOS appends an English "tab, 1 of 5".
         tabBarAccessibilityLabel: tabs[route.name],
         tabBarAllowFontScaling: false,
@@ -66,6 +79,8 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="OneRepMax" component={OneRepMaxScreen} />
+      <Tab.Screen name="Plates" component={PlatesScreen} />
+      <Tab.Screen name="Warmup" component={WarmupScreen} />
       <Tab.Screen name="Log" component={LogScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -5,6 +5,7 @@ import { ToastLayer } from '@/components/ui/toast-layer';
 import { UndoToast } from '@/features/log/components/undo-toast';
 import { CorruptionNotice } from '@/features/recovery/components/corruption-notice';
 import { SaveFailureToast } from '@/features/recovery/components/save-failure-toast';
+import { RestAlert } from '@/features/rest-timer/components/rest-alert';
 import { createEntryId } from '@/lib/entry-id';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { InterfaceProviders } from '@/providers/interface-providers';
@@ -57,6 +58,7 @@ export function LoadedApp({
         >
           <RootNavigator />
         </ToastLayer>
+        <RestAlert />
         {corruptionOutcome && <CorruptionNotice outcome={corruptionOutcome} />}
       </InterfaceProviders>
     </StoreContext>

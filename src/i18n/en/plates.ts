@@ -1,1 +1,1 @@
-export const plates = {};
+export const plates = { inventoryTitle: 'Your plates' };

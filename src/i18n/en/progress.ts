@@ -1,1 +1,1 @@
-export const progress = {};
+export const progress = { title: 'Progress', renameTitle: 'Rename' };

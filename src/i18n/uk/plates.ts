@@ -1,3 +1,3 @@
 import type { Messages } from '@/i18n/en';
 
-export const plates: Messages['plates'] = {};
+export const plates: Messages['plates'] = { inventoryTitle: 'Ваші диски' };

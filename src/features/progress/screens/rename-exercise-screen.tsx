@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RenameExerciseScreen(): ReactNode {
+  return null;
+}
