@@ -13,8 +13,8 @@ import type { StateStore } from '@/store/app-state';
 const DOUBLE_TAP_MS = 500;
 
 export interface EntryActions {
-  /** Logs `set` at the current time, unless it repeats the last one within 500 ms. */
-  logSet: (set: LiftSet) => 'saved' | 'record' | 'duplicate';
+  /** Logs `set` now. Returns null if it repeats the last set within 500 ms. */
+  logSet: (set: LiftSet) => { entry: LogEntry; isRecord: boolean } | null;
   /** Fields that are absent from `changes` keep their stored value. */
   updateEntry: (
     id: string,
@@ -54,13 +54,13 @@ export function createEntryActions(
       });
 
       if (lastLoggedEntry && isDoubleTap(lastLoggedEntry, entry)) {
-        return 'duplicate';
+        return null;
       }
 
       lastLoggedEntry = entry;
       setState({ entries: insertEntry(entries, entry) });
 
-      return isNewRecord(entries, entry) ? 'record' : 'saved';
+      return { entry, isRecord: isNewRecord(entries, entry) };
     },
 
     updateEntry(id, changes) {

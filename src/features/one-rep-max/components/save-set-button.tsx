@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
-import type { LiftSet } from '@/domain/log-entry';
+import type { LiftSet, LogEntry } from '@/domain/log-entry';
 import { useLocale } from '@/i18n/locale';
 import { useDevice } from '@/lib/device';
 import { useActions } from '@/store/store-hooks';
@@ -8,7 +8,7 @@ import { useActions } from '@/store/store-hooks';
 interface SaveSetButtonProps {
   /** Null disables the button. */
   set: LiftSet | null;
-  onSaved: () => void;
+  onSaved: (entry: LogEntry) => void;
 }
 
 export function SaveSetButton({ set, onSaved }: SaveSetButtonProps): ReactNode {
@@ -17,19 +17,19 @@ export function SaveSetButton({ set, onSaved }: SaveSetButtonProps): ReactNode {
   const { playHaptic } = useDevice();
 
   function saveSet(): void {
-    const outcome = set && logSet(set);
+    const result = set && logSet(set);
 
-    if (outcome === null || outcome === 'duplicate') {
+    if (result === null) {
       return;
     }
 
     playHaptic('save');
     showToast(
-      outcome === 'record'
+      result.isRecord
         ? { text: oneRepMax.savedRecord, tone: 'record' }
         : { text: oneRepMax.saved, tone: 'success' }
     );
-    onSaved();
+    onSaved(result.entry);
   }
 
   return (

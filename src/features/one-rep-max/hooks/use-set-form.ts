@@ -1,53 +1,56 @@
 import { useState } from 'react';
 import type { Exercise } from '@/domain/exercises';
+import type { LogEntry } from '@/domain/log-entry';
 import {
   createSetDraft,
   EMPTY_SET_DRAFT,
   type SetDraft
 } from '@/domain/set-draft';
-import { useAppState } from '@/store/store-hooks';
-
-interface FormState {
-  /** The last saved or prefilled values. */
-  base: SetDraft;
-  /** What the lifter typed since the last save; a prefill leaves it in place. */
-  typed: Partial<SetDraft>;
-}
+import { useFocusedLog } from '@/store/store-hooks';
 
 interface SetForm {
   draft: SetDraft;
   changeDraft: (changes: Partial<SetDraft>) => void;
   selectExercise: (exercise: Exercise) => void;
-  markSaved: () => void;
+  continueFromEntry: (savedEntry: LogEntry) => void;
 }
 
-/** The state of the 1RM form, which starts with the newest entry. */
+/**
+ * Holds the entry that prefills the form, initially the newest one. It follows
+ * edits and renames, so that a corrected typo is not saved again.
+ */
+function usePrefillEntry(): [LogEntry | undefined, (entry: LogEntry) => void] {
+  const log = useFocusedLog();
+  const [entry, setEntry] = useState(log.at(-1));
+  const currentEntry = entry && log.findLast(({ id }) => id === entry.id);
+
+  return [currentEntry ?? entry, setEntry];
+}
+
+/** The 1RM form: a prefill, overridden by what was typed since the last save. */
 export function useSetForm(): SetForm {
-  const newestEntry = useAppState(state => state.entries.at(-1));
-  const [state, setState] = useState<FormState>(() => ({
-    base: newestEntry ? createSetDraft(newestEntry) : EMPTY_SET_DRAFT,
-    typed: {}
-  }));
+  const [prefillEntry, setPrefillEntry] = usePrefillEntry();
+  const [typedValues, setTypedValues] = useState<Partial<SetDraft>>({});
+  const prefill = prefillEntry ? createSetDraft(prefillEntry) : EMPTY_SET_DRAFT;
 
   function changeDraft(changes: Partial<SetDraft>): void {
-    setState(({ base, typed }) => ({ base, typed: { ...typed, ...changes } }));
+    setTypedValues(previousValues => ({ ...previousValues, ...changes }));
   }
 
-  function selectExercise({ name, lastEntry }: Exercise): void {
-    setState(({ typed }) => ({
-      base: createSetDraft(lastEntry),
-      typed: { ...typed, exercise: name }
-    }));
+  function selectExercise({ lastEntry }: Exercise): void {
+    setPrefillEntry(lastEntry);
+    setTypedValues(({ exercise, ...typedNumbers }) => typedNumbers);
   }
 
-  function markSaved(): void {
-    setState(({ base, typed }) => ({ base: { ...base, ...typed }, typed: {} }));
+  function continueFromEntry(savedEntry: LogEntry): void {
+    setPrefillEntry(savedEntry);
+    setTypedValues({});
   }
 
   return {
-    draft: { ...state.base, ...state.typed },
+    draft: { ...prefill, ...typedValues },
     changeDraft,
     selectExercise,
-    markSaved
+    continueFromEntry
   };
 }

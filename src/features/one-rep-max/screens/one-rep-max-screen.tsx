@@ -11,12 +11,13 @@ import { SaveSetButton } from '@/features/one-rep-max/components/save-set-button
 import { useSetForm } from '@/features/one-rep-max/hooks/use-set-form';
 
 export function OneRepMaxScreen(): ReactNode {
-  const { draft, changeDraft, selectExercise, markSaved } = useSetForm();
+  const { draft, changeDraft, selectExercise, continueFromEntry } =
+    useSetForm();
   const set = resolveSetDraft(draft);
   const estimate = set && estimateOneRepMax(set.weightKg, set.reps);
 
   return (
-    <Screen footer={<SaveSetButton set={set} onSaved={markSaved} />}>
+    <Screen footer={<SaveSetButton set={set} onSaved={continueFromEntry} />}>
       <Stack>
         <SetFields
           draft={draft}
