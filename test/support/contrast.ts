@@ -1,0 +1,17 @@
+function calculateLuminance(hexColor) {
+  const [red, green, blue] = hexColor
+    .match(/\w\w/g)
+    .map(hex => parseInt(hex, 16) / 255)
+    .map(channel =>
+      channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4
+    );
+
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** Returns the WCAG contrast ratio of two "#rrggbb" colors. */
+export function calculateContrastRatio(firstColor, secondColor) {
+  const luminances = [firstColor, secondColor].map(calculateLuminance);
+
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
