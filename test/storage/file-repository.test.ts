@@ -1,0 +1,138 @@
+import { createFileRepository } from '@/storage/file-repository';
+import { serializeStoredFile } from '@/storage/stored-file';
+import { buildEntry, buildSettings, buildState } from '../support/factories';
+import { createFakeDirectory } from '../support/fake-directory';
+
+const MAIN = 'chalkset.json';
+const TEMPORARY = 'chalkset.json.tmp';
+
+const oldState = buildState({ entries: [buildEntry()] });
+const newState = buildState({ entries: [...oldState.entries, buildEntry()] });
+const oldText = serializeStoredFile(oldState);
+const newText = serializeStoredFile(newState);
+const partialText = newText.slice(0, -10);
+
+async function loadRepository(files) {
+  const directory = createFakeDirectory(files);
+  const repository = createFileRepository(directory);
+  const result = await repository.load(buildSettings());
+
+  return {
+    directory,
+    repository,
+    result,
+    getFiles: () => Object.fromEntries(directory.files)
+  };
+}
+
+describe('load', () => {
+  test.each([
+    ['a main file', { [MAIN]: oldText }, { status: 'valid', state: oldState }],
+    [
+      'a main and a partial temporary file',
+      { [MAIN]: oldText, [TEMPORARY]: partialText },
+      { status: 'valid', state: oldState }
+    ],
+    [
+      'a main and a valid temporary file',
+      { [MAIN]: oldText, [TEMPORARY]: newText },
+      { status: 'valid', state: newState }
+    ],
+    [
+      'a valid temporary file',
+      { [TEMPORARY]: newText },
+      { status: 'valid', state: newState }
+    ],
+    ['no file', {}, { status: 'absent' }],
+    [
+      'a partial temporary file',
+      { [TEMPORARY]: partialText },
+      { status: 'absent' }
+    ],
+    ['a corrupt main file', { [MAIN]: partialText }, { status: 'corrupt' }],
+    ['an undecodable main file', { [MAIN]: null }, { status: 'corrupt' }],
+    [
+      'a temporary file of a newer version',
+      { [MAIN]: oldText, [TEMPORARY]: '{"version":2}' },
+      { status: 'newerVersion' }
+    ]
+  ])('with %s', async (_title, files, expected) => {
+    const { result } = await loadRepository(files);
+
+    expect(result).toEqual(expected);
+  });
+
+  test('reports an I/O error as unreadable', async () => {
+    const directory = createFakeDirectory({ [MAIN]: oldText });
+    directory.failAt('read');
+
+    expect(await createFileRepository(directory).load(buildSettings())).toEqual(
+      { status: 'unreadable' }
+    );
+  });
+});
+
+describe('save', () => {
+  test('leaves only the main file', async () => {
+    const { repository, getFiles } = await loadRepository({ [MAIN]: oldText });
+
+    await repository.save(newState);
+
+    expect(getFiles()).toEqual({ [MAIN]: newText });
+  });
+
+  test('writes nothing while the only copy cannot be promoted', async () => {
+    const { directory, repository, getFiles } = await loadRepository({
+      [TEMPORARY]: oldText
+    });
+    directory.failAt('rename');
+
+    await expect(repository.save(newState)).rejects.toThrow();
+
+    expect(getFiles()).toEqual({ [TEMPORARY]: oldText });
+  });
+});
+
+describe('quarantine', () => {
+  test('renames the corrupt file with a .bad suffix', async () => {
+    const { repository, getFiles } = await loadRepository({
+      [MAIN]: 'corrupt'
+    });
+
+    await repository.quarantine();
+
+    expect(getFiles()).toEqual({ 'chalkset.json.bad': 'corrupt' });
+  });
+
+  test('keeps earlier quarantined files', async () => {
+    const earlierFiles = {
+      'chalkset.json.bad': 'first',
+      'chalkset.json.2.bad': 'second'
+    };
+    const { repository, getFiles } = await loadRepository({
+      ...earlierFiles,
+      [MAIN]: 'third'
+    });
+
+    await repository.quarantine();
+
+    expect(getFiles()).toEqual({
+      ...earlierFiles,
+      'chalkset.json.3.bad': 'third'
+    });
+  });
+
+  test('keeps a valid main file when the temporary file is unusable', async () => {
+    const { repository, getFiles } = await loadRepository({
+      [MAIN]: oldText,
+      [TEMPORARY]: '{"version":2}'
+    });
+
+    await repository.quarantine();
+
+    expect(getFiles()).toEqual({
+      [MAIN]: oldText,
+      'chalkset.json.tmp.bad': '{"version":2}'
+    });
+  });
+});
