@@ -1,0 +1,169 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { generateSampleLog } from '../../../dev/sample-log';
+import {
+  getEntryRowLabels,
+  openTab,
+  pressButton,
+  swipeEntry
+} from '../../support/actions';
+import { buildEntry } from '../../support/factories';
+import { advanceTime, renderApp, setAppState } from '../../support/render-app';
+
+// One timestamp, as in an imported workout.
+const entries = ['Squat', 'Bench', 'Row'].map(exercise =>
+  buildEntry({ exercise })
+);
+const [squat, bench] = entries;
+
+async function openLog(logEntries) {
+  const app = await renderApp({ entries: logEntries });
+  await openTab('Log');
+
+  return app;
+}
+
+function getRowNames() {
+  return getEntryRowLabels().map(label => label.split(',')[0]);
+}
+
+describe('an empty log', () => {
+  test('shows a dash for each stat', async () => {
+    await openLog([]);
+
+    expect(screen.getAllByText('—')).toHaveLength(3);
+  });
+
+  test('has a button that opens the 1RM tab', async () => {
+    await openLog([]);
+
+    await pressButton('Log a set');
+
+    expect(screen.getByRole('button', { name: 'Save to log' })).toBeVisible();
+  });
+});
+
+describe('day headers', () => {
+  test('"Today" becomes "Yesterday" at midnight', async () => {
+    jest.setSystemTime(new Date('2026-06-15T23:59:59'));
+    await openLog(entries);
+
+    await advanceTime(1000);
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+  });
+
+  test('"Today" becomes "Yesterday" when the app resumes the next morning', async () => {
+    await openLog(entries);
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+
+    jest.setSystemTime(new Date('2026-06-16T07:00'));
+    await setAppState('active');
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+  });
+});
+
+test('the count of mounted rows does not depend on the size of the log', async () => {
+  await openLog(generateSampleLog(100));
+  const smallLogRowCount = getEntryRowLabels().length;
+  screen.unmount();
+
+  await openLog(generateSampleLog(10_000));
+
+  expect(getEntryRowLabels()).toHaveLength(smallLogRowCount);
+});
+
+describe('deleting', () => {
+  test.each([
+    ['short', { translationX: -60 }],
+    ['cancelled', { finalState: State.CANCELLED }]
+  ])('a %s swipe deletes nothing', async (_title, swipe) => {
+    await openLog(entries);
+
+    await swipeEntry(bench, swipe);
+
+    expect(getRowNames()).toEqual(['Row', 'Bench', 'Squat']);
+  });
+
+  test('a screen reader has a delete action', async () => {
+    await openLog(entries);
+
+    fireEvent(
+      screen.getByRole('button', { name: /^Bench/ }),
+      'accessibilityAction',
+      { nativeEvent: { actionName: 'delete' } }
+    );
+
+    expect(getRowNames()).toEqual(['Row', 'Squat']);
+  });
+
+  test('plays a haptic', async () => {
+    const { device } = await openLog(entries);
+
+    await swipeEntry(bench);
+
+    expect(device.playHaptic.mock.calls).toEqual([['delete']]);
+  });
+
+  test('a late layout event from a deleted row does not throw', async () => {
+    await openLog(entries);
+    const [lastCell] = screen.UNSAFE_root.findAll(
+      ({ props }) => props.index === entries.length && props.onLayout
+    );
+    const { onLayout } = lastCell.props;
+
+    await swipeEntry(squat);
+
+    expect(() =>
+      onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })
+    ).not.toThrow();
+  });
+});
+
+describe('Undo', () => {
+  test('restores several deletions in their order', async () => {
+    await openLog(entries);
+    await swipeEntry(bench);
+    await swipeEntry(squat);
+    expect(screen.getByText('2 sets deleted')).toBeVisible();
+
+    await pressButton('Undo');
+
+    expect(getRowNames()).toEqual(['Row', 'Bench', 'Squat']);
+  });
+
+  test('is offered for 5 s after the last deletion', async () => {
+    await openLog(entries);
+    await swipeEntry(bench);
+    await advanceTime(4000);
+
+    await swipeEntry(squat);
+
+    await advanceTime(4800);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+    await advanceTime(200);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('stays available after a save', async () => {
+    await openLog(entries);
+    await swipeEntry(bench);
+
+    await openTab('1RM');
+    await pressButton('Save to log');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+  });
+
+  test('is withdrawn by "Delete all"', async () => {
+    await openLog(entries);
+    await swipeEntry(bench);
+
+    await openTab('Settings');
+    await pressButton('Delete all log entries');
+    await pressButton('Delete all');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});

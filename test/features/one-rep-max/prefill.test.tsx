@@ -1,0 +1,187 @@
+import { render, screen, within } from '@testing-library/react-native';
+import { App } from '@/app';
+import { generateSampleLog } from '../../../dev/sample-log';
+import { enterSet, openTab, pressButton, saveSet } from '../../support/actions';
+import { buildEntry, buildState } from '../../support/factories';
+import { createFakeDevice } from '../../support/fake-device';
+import { advanceTime, renderApp } from '../../support/render-app';
+
+const entries = [
+  buildEntry({ exercise: 'Front squat', createdAt: '2026-06-10T10:00' }),
+  buildEntry({
+    exercise: 'Bench',
+    weightKg: 80,
+    reps: 8,
+    createdAt: '2026-06-11T10:00'
+  }),
+  buildEntry({ exercise: 'Unnamed lift', createdAt: '2026-06-12T10:00' }),
+  buildEntry({
+    exercise: 'Squat',
+    weightKg: 100,
+    reps: 5,
+    createdAt: '2026-06-13T10:00'
+  })
+];
+
+function getFormValues() {
+  return ['Exercise', /^Weight/, 'Reps'].map(
+    label => screen.getByLabelText(label).props.value
+  );
+}
+
+function getSuggestions() {
+  return within(screen.getByTestId('exercise-suggestions'))
+    .getAllByText(/./)
+    .map(text => text.props.children);
+}
+
+describe('at launch', () => {
+  test('a repeat set takes one tap', async () => {
+    const { readStoredFile } = await renderApp({ entries });
+
+    await pressButton('Save to log');
+
+    expect((await readStoredFile()).entries[4]).toMatchObject({
+      exercise: 'Squat',
+      weightKg: 100,
+      reps: 5
+    });
+  });
+
+  test('a set 2.5 kg heavier takes two taps', async () => {
+    const { readStoredFile } = await renderApp({ entries });
+
+    await pressButton('Increase weight');
+    await pressButton('Save to log');
+
+    expect((await readStoredFile()).entries[4].weightKg).toBe(102.5);
+  });
+
+  test('an unedited weight is saved exactly in the other unit', async () => {
+    const { readStoredFile } = await renderApp({
+      settings: { unit: 'lb' },
+      entries
+    });
+
+    await pressButton('Save to log');
+
+    expect((await readStoredFile()).entries[4].weightKg).toBe(100);
+  });
+
+  test('an unnamed entry prefills an empty name', async () => {
+    await renderApp({ entries: entries.slice(0, 3) });
+
+    expect(getFormValues()).toEqual(['', '100', '5']);
+  });
+});
+
+test('the form follows a correction of the entry that it holds', async () => {
+  await renderApp();
+  await saveSet({ exercise: 'Curl', weight: '375', reps: '8' });
+  await openTab('Log');
+  await pressButton(/^Curl, 375/);
+
+  enterSet({ weight: '37.5' });
+  await pressButton('Save');
+  await openTab('1RM');
+
+  expect(getFormValues()).toEqual(['Curl', '37.5', '8']);
+});
+
+describe('suggestions', () => {
+  test('are the named exercises, the most recent first', async () => {
+    await renderApp({ entries });
+
+    expect(getSuggestions()).toEqual(['Squat', 'Bench', 'Front squat']);
+  });
+
+  test('are filtered by the typed text', async () => {
+    await renderApp({ entries });
+
+    enterSet({ exercise: 'SQU' });
+
+    expect(getSuggestions()).toEqual(['Squat', 'Front squat']);
+  });
+
+  test('fill in the last weight and reps', async () => {
+    await renderApp({ entries });
+
+    await pressButton('Bench');
+
+    expect(getFormValues()).toEqual(['Bench', '80', '8']);
+  });
+
+  test('keep a value that was typed since the last save', async () => {
+    await renderApp({ entries });
+    enterSet({ weight: '85' });
+
+    await pressButton('Bench');
+
+    expect(getFormValues()).toEqual(['Bench', '85', '8']);
+  });
+
+  test('replace a value that was typed before the last save', async () => {
+    await renderApp({ entries });
+    await saveSet({ weight: '105' });
+
+    await pressButton('Bench');
+
+    expect(getFormValues()).toEqual(['Bench', '80', '8']);
+  });
+});
+
+describe('"Last time"', () => {
+  test('lists the previous training day, not today', async () => {
+    await renderApp({
+      entries: [
+        buildEntry({ weightKg: 95, createdAt: '2026-06-10T10:00' }),
+        ...[5, 5, 4].map(reps =>
+          buildEntry({ weightKg: 100, reps, createdAt: '2026-06-13T10:00' })
+        ),
+        buildEntry({ weightKg: 80, reps: 8, createdAt: '2026-06-13T10:30' }),
+        buildEntry({ weightKg: 105, createdAt: '2026-06-15T10:00' })
+      ]
+    });
+
+    expect(
+      screen.getByText('Last time: 100 kg × 5, 5, 4 · 80 kg × 8')
+    ).toBeVisible();
+  });
+
+  test('is absent for the unnamed exercise', async () => {
+    await renderApp({ entries });
+
+    enterSet({ exercise: 'Unnamed lift' });
+
+    expect(screen.queryByText(/^Last time/)).toBeNull();
+  });
+});
+
+test('typing reads only a few of 10,000 entries', async () => {
+  const readIds = new Set();
+  const observer = {
+    get(entry, key) {
+      readIds.add(entry.id);
+
+      return entry[key];
+    }
+  };
+  const state = buildState({
+    entries: generateSampleLog(10_000).map(entry => new Proxy(entry, observer))
+  });
+  render(
+    <App
+      repository={{ load: async () => ({ status: 'valid', state }) }}
+      device={createFakeDevice()}
+    />
+  );
+  await advanceTime(0);
+  readIds.clear();
+
+  ['S', 'Squa', 'Squat'].forEach(exercise =>
+    enterSet({ exercise, weight: '120', reps: '3' })
+  );
+
+  expect(screen.getByText(/^Last time/)).toBeVisible();
+  expect(readIds.size).toBeLessThan(50);
+});

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { useFonts } from 'expo-font';
+import { hideAsync } from 'expo-splash-screen';
+import { serializeStoredFile } from '@/storage/stored-file';
+import { openTab, pressButton } from '../../support/actions';
+import { buildEntry, buildState } from '../../support/factories';
+import { createFakeDevice } from '../../support/fake-device';
+import { createFakeDirectory } from '../../support/fake-directory';
+import { advanceTime, renderApp, setAppState } from '../../support/render-app';
+
+const validText = serializeStoredFile(buildState({ entries: [buildEntry()] }));
+const newerText = '{"version":2}';
+
+function renderWithFiles(files) {
+  return renderApp({ directory: createFakeDirectory(files) });
+}
+
+describe('the splash screen', () => {
+  afterEach(() => jest.mocked(useFonts).mockReturnValue([true, null]));
+
+  test.each([
+    ['stays while fonts load', [false, null], 0],
+    ['is hidden once fonts are loaded', [true, null], 1],
+    ['is hidden after a font error', [false, new Error('Invalid font')], 1]
+  ])('%s', async (_title, fontState, expectedCallCount) => {
+    jest.mocked(useFonts).mockReturnValue(fontState);
+
+    await renderApp();
+
+    expect(hideAsync).toHaveBeenCalledTimes(expectedCallCount);
+  });
+});
+
+describe('a corrupt file', () => {
+  test('is quarantined, and the app starts empty after a notice', async () => {
+    const { directory } = await renderWithFiles({ 'chalkset.json': '{"vers' });
+
+    await pressButton('OK');
+    await openTab('Log');
+
+    expect(screen.getByText('No sets logged yet')).toBeVisible();
+    expect([...directory.files]).toEqual([['chalkset.json.bad', '{"vers']]);
+  });
+
+  test('is reported only once', async () => {
+    const { restartApp } = await renderWithFiles({ 'chalkset.json': '{"vers' });
+    expect(screen.getByText('Saved data was damaged')).toBeVisible();
+
+    await restartApp();
+
+    expect(screen.queryByText('Saved data was damaged')).toBeNull();
+  });
+
+  test('is replaced by a valid temporary file', async () => {
+    await renderWithFiles({
+      'chalkset.json': '',
+      'chalkset.json.tmp': validText
+    });
+    expect(screen.getByText(/restored your log/)).toBeVisible();
+
+    await pressButton('OK');
+    await openTab('Log');
+
+    expect(screen.getByLabelText('Entries, 1')).toBeVisible();
+  });
+
+  test('blocks the app if it cannot be quarantined', async () => {
+    const directory = createFakeDirectory({ 'chalkset.json': '{"vers' });
+    directory.failAt('rename');
+
+    await renderApp({ directory });
+
+    expect(screen.getByText('Could not read your data')).toBeVisible();
+  });
+});
+
+test('an unreadable file loads on a retry', async () => {
+  const directory = createFakeDirectory({ 'chalkset.json': validText });
+  directory.failAt('read');
+  await renderApp({ directory });
+  directory.clearFailure();
+
+  await pressButton('Try again');
+  await openTab('Log');
+
+  expect(screen.getByLabelText('Entries, 1')).toBeVisible();
+});
+
+describe('a file of a newer version', () => {
+  test('is named as the cause and left unchanged', async () => {
+    const { directory } = await renderWithFiles({ 'chalkset.json': newerText });
+
+    await setAppState('background');
+    await advanceTime(1000);
+
+    expect(screen.getByText('Your data needs a newer Chalkset')).toBeVisible();
+    expect([...directory.files]).toEqual([['chalkset.json', newerText]]);
+  });
+
+  test('is quarantined when the lifter chooses to start empty', async () => {
+    const { directory } = await renderWithFiles({ 'chalkset.json': newerText });
+
+    await pressButton('Start with an empty log');
+    await pressButton('Start empty');
+
+    expect(screen.getByRole('button', { name: 'Save to log' })).toBeVisible();
+    expect([...directory.files]).toEqual([['chalkset.json.bad', newerText]]);
+  });
+});
+
+test('a render error shows a translated screen whose retry reopens the app', async () => {
+  function FailingPicker() {
+    throw new Error('Render error');
+  }
+
+  // React logs the error that the boundary catches.
+  console.error.mockImplementationOnce(() => console.error.mockClear());
+  await renderApp({
+    settings: { language: 'uk' },
+    entries: [buildEntry()],
+    device: { ...createFakeDevice(), DateTimePicker: FailingPicker }
+  });
+  await openTab('Журнал');
+  await pressButton(/^Squat, /);
+  expect(screen.getByText('Щось пішло не так')).toBeVisible();
+
+  await pressButton('Спробувати ще');
+
+  expect(screen.getByLabelText('Вправа')).toHaveDisplayValue('Squat');
+});

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useColorScheme } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
+import { version } from '../../../package.json';
+import { openTab, pressButton, selectOption } from '../../support/actions';
+import { pressBackButton, testOnAndroid } from '../../support/back-button';
+import { buildEntry } from '../../support/factories';
+import { createFakeDevice } from '../../support/fake-device';
+import { renderApp } from '../../support/render-app';
+
+test.each([
+  ['uk', 'Зберегти в журнал'],
+  ['pl', 'Save to log'],
+  [null, 'Save to log']
+])(
+  'with the device language %s, the first launch shows "%s"',
+  async (languageCode, expected) => {
+    await renderApp({ device: createFakeDevice({ languageCode }) });
+
+    expect(screen.getByText(expected)).toBeVisible();
+  }
+);
+
+test('Settings shows the app version', async () => {
+  await renderApp();
+
+  await openTab('Settings');
+
+  expect(screen.getByText(`Chalkset ${version}`)).toBeVisible();
+});
+
+describe('theme', () => {
+  afterEach(() => jest.mocked(useColorScheme).mockReturnValue('light'));
+
+  test.each([
+    ['system', DARK_COLORS],
+    ['light', LIGHT_COLORS]
+  ])('"%s" sets the window color on a dark device', async (theme, colors) => {
+    jest.mocked(useColorScheme).mockReturnValue('dark');
+
+    await renderApp({ settings: { theme } });
+
+    expect(setBackgroundColorAsync.mock.calls).toEqual([[colors.background]]);
+  });
+
+  test('is passed to the system for the keyboard and pickers', async () => {
+    const { device } = await renderApp();
+    await openTab('Settings');
+
+    await selectOption('Dark');
+
+    expect(device.setNativeTheme).toHaveBeenLastCalledWith('dark');
+  });
+});
+
+describe('"Delete all log entries"', () => {
+  async function openConfirmation() {
+    const app = await renderApp({
+      settings: { unit: 'lb' },
+      entries: [buildEntry()]
+    });
+    await openTab('Settings');
+    await pressButton('Delete all log entries');
+
+    return app;
+  }
+
+  test('deletes the entries and keeps the settings', async () => {
+    const { readStoredFile } = await openConfirmation();
+
+    await pressButton('Delete all');
+
+    expect(await readStoredFile()).toMatchObject({
+      settings: { unit: 'lb' },
+      entries: []
+    });
+  });
+
+  test('deletes nothing after Cancel', async () => {
+    const { readStoredFile } = await openConfirmation();
+
+    await pressButton('Cancel');
+
+    expect((await readStoredFile()).entries).toHaveLength(1);
+  });
+
+  test('hides the screen behind its dialog from screen readers', async () => {
+    await openConfirmation();
+
+    expect(screen.getAllByRole('button')).toHaveLength(2);
+  });
+
+  testOnAndroid('closes its dialog on the back button', async () => {
+    await openConfirmation();
+
+    await pressBackButton();
+
+    expect(screen.queryByText('Delete all log entries?')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+});
