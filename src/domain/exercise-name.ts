@@ -17,7 +17,9 @@ export function getExerciseKey(name: string): string {
 }
 
 export function isUnnamedExercise(name: string): boolean {
-  return getExerciseKey(name) === UNNAMED_EXERCISE.toLowerCase();
+  const key = getExerciseKey(name);
+
+  return key === '' || key === UNNAMED_EXERCISE.toLowerCase();
 }
 
 /** Returns a valid `LogEntry.exercise` for any `text`, truncating it if needed. */
@@ -27,5 +29,5 @@ export function createExerciseName(text: string): string {
     .replace(TRAILING_HIGH_SURROGATE_PATTERN, '')
     .trimEnd();
 
-  return name === '' || isUnnamedExercise(name) ? UNNAMED_EXERCISE : name;
+  return isUnnamedExercise(name) ? UNNAMED_EXERCISE : name;
 }
