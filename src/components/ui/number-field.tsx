@@ -118,9 +118,11 @@ const styles = StyleSheet.create({
   center: {
     flex: 1,
     paddingHorizontal: SPACE.xs,
-    paddingTop: 6,
-    paddingBottom: SPACE.xs
+    paddingTop: SPACE.xs,
+    paddingBottom: 2
   },
   label: { textAlign: 'center' },
-  input: { minHeight: 36, textAlign: 'center', fontVariant: ['tabular-nums'] }
+  // A fixed height: Android selects all text on the first layout change after
+  // focus, so the second digit typed would replace the first.
+  input: { height: 40, textAlign: 'center', fontVariant: ['tabular-nums'] }
 });

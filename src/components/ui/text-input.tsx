@@ -45,6 +45,7 @@ const useStyles = createStylesHook(colors => ({
   input: {
     width: '100%',
     padding: 0,
+    includeFontPadding: false,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0
