@@ -1,5 +1,6 @@
 import type { Device } from '@/lib/device';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserFilePicker } from './browser-file-picker';
 
 const { hour12 } = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric'
@@ -17,5 +18,6 @@ export const browserDevice: Device = {
       preference === 'system' ? 'light dark' : preference;
   },
   keepScreenAwake: () => () => {},
-  DateTimePicker: BrowserDateTimePicker
+  DateTimePicker: BrowserDateTimePicker,
+  filePicker: browserFilePicker
 };

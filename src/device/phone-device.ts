@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import { playHaptic } from '@/device/haptics';
 import { SystemDateTimePicker } from '@/device/system-date-time-picker';
+import { systemFilePicker } from '@/device/system-file-picker';
 import type { Device } from '@/lib/device';
 
 const KEEP_AWAKE_TAG = 'rest-timer';
@@ -28,6 +29,7 @@ export function createPhoneDevice(): Device {
         preference === 'system' ? 'unspecified' : preference
       ),
     keepScreenAwake,
-    DateTimePicker: SystemDateTimePicker
+    DateTimePicker: SystemDateTimePicker,
+    filePicker: systemFilePicker
   };
 }

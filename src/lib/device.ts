@@ -18,6 +18,24 @@ export interface DateTimePickerProps {
   onChange: (value: Date) => void;
 }
 
+export interface PickedFile {
+  uri: string;
+  byteCount: number;
+}
+
+export interface PickedDirectory {
+  /** Creates a new file, and throws if it cannot be written. */
+  writeFile: (name: string, mimeType: string, text: string) => void;
+}
+
+/** The system's pickers. Each resolves to null when it is cancelled. */
+export interface FilePicker {
+  pickFile: () => Promise<PickedFile | null>;
+  pickDirectory: () => Promise<PickedDirectory | null>;
+  /** Rejects on an I/O error. Invalid UTF-8 gives null, or text with U+FFFD. */
+  readText: (file: PickedFile) => Promise<string | null>;
+}
+
 /** The phone's services. The preview and the tests pass their own. */
 export interface Device {
   locale: DeviceLocale;
@@ -28,6 +46,7 @@ export interface Device {
   keepScreenAwake: () => () => void;
   /** A control that shows a date or a time, and opens the system's picker. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  filePicker: FilePicker;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

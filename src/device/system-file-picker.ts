@@ -1,0 +1,59 @@
+import { Directory, File } from 'expo-file-system';
+import type { FilePicker, PickedDirectory } from '@/lib/device';
+import { isRecord } from '@/storage/type-guards';
+
+/** Android's and iOS's error codes. */
+const CANCELLATION_CODES: unknown[] = [
+  'ERR_PICKER_CANCELLED',
+  'ERR_FILE_PICKING_CANCELLED'
+];
+
+function createPickedDirectory(directory: Directory): PickedDirectory {
+  return {
+    writeFile(name, mimeType, text) {
+      const file = directory.createFile(name, mimeType);
+
+      try {
+        file.write(text);
+      } catch (error) {
+        // A partial file would look like a usable backup.
+        file.delete();
+        throw error;
+      }
+    }
+  };
+}
+
+export const systemFilePicker: FilePicker = {
+  async pickFile() {
+    // No MIME filter: providers report CSV and JSON files under many types.
+    const { result } = await File.pickFileAsync();
+
+    return result && { uri: result.uri, byteCount: result.size };
+  },
+
+  async pickDirectory() {
+    try {
+      return createPickedDirectory(await Directory.pickDirectoryAsync());
+    } catch (error) {
+      if (isRecord(error) && CANCELLATION_CODES.includes(error.code)) {
+        return null;
+      }
+
+      throw error;
+    }
+  },
+
+  async readText({ uri }) {
+    const file = new File(uri);
+
+    try {
+      return await file.text();
+    } catch {
+      // iOS rejects both invalid UTF-8 and I/O errors; only the latter fail again here.
+      await file.bytes();
+
+      return null;
+    }
+  }
+};
