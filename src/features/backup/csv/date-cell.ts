@@ -1,0 +1,110 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
+import { parseDay, type DateOrder } from '@/features/backup/csv/parse-day';
+import { memoizeByText } from '@/features/backup/memoize-by-text';
+
+const MINUTE_MS = 60_000;
+const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+const TIMESTAMP_PATTERN =
+  /^(?:19|2\d)\d\d-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:?\d\d)$/;
+const TIME_24_HOUR_PATTERN =
+  /[T\s]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?$/;
+const TIME_12_HOUR_PATTERN =
+  /\s(0?[1-9]|1[0-2]):([0-5]\d)(?::([0-5]\d))?\s?([AP]M)$/i;
+
+export interface DateReading {
+  /** Noon for a date without a time, so that travel does not change its day. */
+  createdAt: string;
+  /** The start of the day for a date without a time, otherwise null. */
+  dayStart: string | null;
+}
+
+/** A cell's value in each date order; null where it is not a valid date. */
+export type DateReadings = Record<DateOrder, DateReading | null>;
+
+function createReading(day: Date, timeMatch: string[] | null): DateReading {
+  const [, hours = 12, minutes = 0, seconds = 0, period] = timeMatch ?? [];
+  const periodStartHour = period?.toUpperCase() === 'PM' ? 12 : 0;
+  const date = new Date(day);
+  date.setHours(
+    period ? periodStartHour + (Number(hours) % 12) : Number(hours),
+    Number(minutes),
+    Number(seconds)
+  );
+
+  return {
+    createdAt: date.toISOString(),
+    dayStart: timeMatch ? null : day.toISOString()
+  };
+}
+
+/** Parses ISO 8601 with a UTC offset, and returns null for any other `cell`. */
+function parseTimestamp(cell: string): DateReadings | null {
+  // `toJSON` returns null for an invalid date, such as February 30.
+  const createdAt: string | null = TIMESTAMP_PATTERN.test(cell)
+    ? parseISO(cell).toJSON()
+    : null;
+
+  if (createdAt === null) {
+    return null;
+  }
+
+  const reading = { createdAt, dayStart: null };
+
+  return { dayFirst: reading, monthFirst: reading };
+}
+
+/** Returns the local time of an ISO 8601 `timestamp` in a form that spreadsheets parse. */
+export function formatDateCell(timestamp: string): string {
+  return timestamp.slice(0, LOCAL_TIME_LENGTH).replace('T', ' ');
+}
+
+/** False if `readings` differ from `timestamp` only by a dropped time or seconds. */
+function isDateEdited(readings: DateReadings, timestamp: string): boolean {
+  const exportedDate = parseISO(formatDateCell(timestamp));
+  const matches = Object.values(readings)
+    .filter(reading => reading !== null)
+    .map(({ createdAt, dayStart }) =>
+      dayStart === null
+        ? Math.abs(Date.parse(createdAt) - exportedDate.getTime()) < MINUTE_MS
+        : isSameDay(dayStart, exportedDate)
+    );
+
+  return matches.length > 0 && !matches.includes(true);
+}
+
+/**
+ * Returns a parser for the dates of one file. The `timestampCell` of a Chalkset
+ * export takes precedence over `dateCell`, unless the lifter edited the date.
+ */
+export function createDateParser(): (
+  dateCell: string,
+  timestampCell: string
+) => DateReadings {
+  const parseDayOnce = memoizeByText(parseDay);
+
+  function parseLocalDate(cell: string): DateReadings {
+    const timeMatch =
+      TIME_24_HOUR_PATTERN.exec(cell) ?? TIME_12_HOUR_PATTERN.exec(cell);
+    const days = parseDayOnce(cell.slice(0, timeMatch?.index));
+
+    return {
+      dayFirst: days.dayFirst && createReading(days.dayFirst, timeMatch),
+      monthFirst: days.monthFirst && createReading(days.monthFirst, timeMatch)
+    };
+  }
+
+  const parseDateCell = memoizeByText(
+    cell => parseTimestamp(cell) ?? parseLocalDate(cell)
+  );
+
+  return (dateCell, timestampCell) => {
+    const exactReadings = parseTimestamp(timestampCell);
+    const isExact =
+      exactReadings !== null &&
+      (dateCell === formatDateCell(timestampCell) ||
+        !isDateEdited(parseDateCell(dateCell), timestampCell));
+
+    return isExact ? exactReadings : parseDateCell(dateCell);
+  };
+}

@@ -1,0 +1,105 @@
+import * as fc from 'fast-check';
+import { unparse } from 'papaparse';
+import { parseStoredFile, serializeStoredFile } from '@/storage/stored-file';
+import { buildState } from '../../support/factories';
+import { HEADER, planText } from './import-helpers';
+
+const OPTIONS = { unit: 'lb', dateOrder: 'monthFirst' };
+const COLUMN_NAMES = [...HEADER.split(','), 'Chalkset Timestamp'];
+
+/** Mostly `validCell`, so that a row often has a single unusual cell. */
+function createCellArbitrary(validCell, pattern) {
+  return fc.oneof(
+    { weight: 6, arbitrary: fc.constant(validCell) },
+    { weight: 3, arbitrary: fc.stringMatching(pattern) },
+    { weight: 1, arbitrary: fc.string({ unit: 'grapheme' }) }
+  );
+}
+
+const NUMBER_PATTERN = /^-?\d{0,4}[., ]?\d{0,3}(e-?3[0-2]\d)?$/;
+const TIMESTAMP_PATTERN =
+  /^(0000|1900|1970|2025|9999)-[01]\d-[0-3]\d[T ][0-2]\d:[0-6]\d:[0-6]\d(Z|[+-]\d\d:\d\d)?$/;
+
+const rowsArbitrary = fc.array(
+  fc.tuple(
+    createCellArbitrary('3/4/2026 18:05', TIMESTAMP_PATTERN),
+    createCellArbitrary('Squat', /^['= a\n"]{0,3}(x{38}.{0,4})?$/),
+    createCellArbitrary('82.5', NUMBER_PATTERN),
+    createCellArbitrary('kg', /^(lbs|constructor|)$/),
+    createCellArbitrary('5', NUMBER_PATTERN),
+    createCellArbitrary('', TIMESTAMP_PATTERN)
+  ),
+  { minLength: 1 }
+);
+
+function serializeRows(rows) {
+  return unparse([COLUMN_NAMES, ...rows]);
+}
+
+const mutationArbitrary = fc.record({
+  offset: fc.nat(),
+  deleteCount: fc.nat(3),
+  insertedText: fc.constantFrom('', '"', ',', ';', '\n', '\r', '9', '\ud83d')
+});
+
+function applyMutation(text, { offset, deleteCount, insertedText }) {
+  const index = offset % text.length;
+
+  return text.slice(0, index) + insertedText + text.slice(index + deleteCount);
+}
+
+const mutatedTextArbitrary = fc
+  .tuple(rowsArbitrary, fc.array(mutationArbitrary, { maxLength: 3 }))
+  .map(([rows, mutations]) =>
+    mutations.reduce(applyMutation, serializeRows(rows))
+  );
+
+test('any text gives a plan or a failure', async () => {
+  const textArbitrary = fc
+    .tuple(
+      fc.constantFrom('', '{', `${HEADER}\n`),
+      fc.string({ unit: 'binary' })
+    )
+    .map(parts => parts.join(''));
+
+  await fc.assert(
+    fc.asyncProperty(textArbitrary, async text => {
+      expect(['plan', 'failure']).toContain(
+        (await planText(text, OPTIONS)).kind
+      );
+    })
+  );
+});
+
+test('every entry accepted from a damaged file can be stored and loaded', async () => {
+  await fc.assert(
+    fc.asyncProperty(mutatedTextArbitrary, async text => {
+      const { addedEntries = [] } = await planText(text, OPTIONS);
+      fc.pre(addedEntries.length > 0);
+      const state = buildState({ entries: addedEntries });
+
+      expect(
+        parseStoredFile(serializeStoredFile(state), state.settings)
+      ).toEqual({
+        status: 'valid',
+        state
+      });
+    }),
+    { numRuns: 500 }
+  );
+});
+
+test('every row is either added or counted as skipped', async () => {
+  await fc.assert(
+    fc.asyncProperty(rowsArbitrary, async rows => {
+      const plan = await planText(serializeRows(rows), OPTIONS);
+      fc.pre(plan.kind === 'plan');
+      const skippedCount = plan.skippedRows.reduce(
+        (sum, { count }) => sum + count,
+        0
+      );
+
+      expect(plan.addedEntries.length + skippedCount).toBe(rows.length);
+    })
+  );
+});

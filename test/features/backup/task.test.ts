@@ -1,0 +1,28 @@
+import {
+  processInBatches,
+  runTask,
+  scaleProgress
+} from '@/features/backup/task';
+
+const items = Array(8000).fill(0);
+
+test('reports progress between batches, within the scaled range', async () => {
+  const onProgress = jest.fn();
+
+  await runTask(scaleProgress(processInBatches(items, jest.fn()), 0.5, 1), {
+    onProgress
+  });
+
+  expect(onProgress.mock.calls.flat()).toEqual([0.625, 0.75, 0.875]);
+});
+
+test('processes no batch after an abort', async () => {
+  const controller = new AbortController();
+  const processBatch = jest.fn(() => controller.abort());
+
+  await runTask(processInBatches(items, processBatch), {
+    signal: controller.signal
+  });
+
+  expect(processBatch).toHaveBeenCalledTimes(1);
+});
