@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps
 } from '@react-navigation/native-stack';
+import type { PickedFile } from '@/lib/device';
 
 export type TabParamList = {
   OneRepMax: undefined;
@@ -22,6 +23,7 @@ export type StackParamList = {
   EditEntry: { entryId: string };
   ExerciseProgress: { exerciseName: string };
   RenameExercise: { exerciseName: string };
+  Import: { file: PickedFile };
 };
 
 export type TabScreenProps<Name extends keyof TabParamList> =

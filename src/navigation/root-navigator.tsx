@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ImportScreen } from '@/features/backup/screens/import-screen';
 import { EditEntryScreen } from '@/features/log/screens/edit-entry-screen';
 import { PlateInventoryScreen } from '@/features/plates/screens/plate-inventory-screen';
 import { ExerciseProgressScreen } from '@/features/progress/screens/exercise-progress-screen';
@@ -79,6 +80,11 @@ export function RootNavigator(): ReactNode {
           name="RenameExercise"
           component={RenameExerciseScreen}
           options={{ title: messages.progress.renameTitle }}
+        />
+        <Stack.Screen
+          name="Import"
+          component={ImportScreen}
+          options={{ title: messages.backup.importTitle }}
         />
       </Stack.Navigator>
     </NavigationContainer>
