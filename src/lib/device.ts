@@ -2,7 +2,7 @@ import { createContext, type ComponentType } from 'react';
 import type { ThemePreference } from '@/domain/settings';
 import { useRequiredContext } from '@/lib/use-required-context';
 
-export interface DeviceLocale {
+interface DeviceLocale {
   languageCode: string | null;
   uses24HourClock: boolean;
 }

@@ -137,6 +137,16 @@ describe.each([
   });
 });
 
+test('a timestamp that was converted to UTC still gives the exact time', async () => {
+  const createdAt = '2025-10-26T01:30:10.123Z';
+  const text = (await exportEntry({ createdAt })).replace(
+    '2025-10-26T03:30:10.123+02:00',
+    createdAt
+  );
+
+  expect(await importField('createdAt', text)).toEqual([createdAt]);
+});
+
 describe('a CSV that was exported in another time zone', () => {
   const TIMESTAMP = '2026-03-02T20:05:42.500-05:00';
   const log = [buildEntry({ createdAt: TIMESTAMP })];

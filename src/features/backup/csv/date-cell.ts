@@ -1,3 +1,4 @@
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { parseDay, type DateOrder } from '@/features/backup/csv/parse-day';
@@ -59,18 +60,32 @@ export function formatDateCell(timestamp: string): string {
   return timestamp.slice(0, LOCAL_TIME_LENGTH).replace('T', ' ');
 }
 
-/** False if `readings` differ from `timestamp` only by a dropped time or seconds. */
-function isDateEdited(readings: DateReadings, timestamp: string): boolean {
-  const exportedDate = parseISO(formatDateCell(timestamp));
-  const matches = Object.values(readings)
-    .filter(reading => reading !== null)
-    .map(({ createdAt, dayStart }) =>
-      dayStart === null
-        ? Math.abs(Date.parse(createdAt) - exportedDate.getTime()) < MINUTE_MS
-        : isSameDay(dayStart, exportedDate)
-    );
+/** Compares with the clock time in `timestamp`, ignoring a dropped time or seconds. */
+function matchesClockTime(
+  { createdAt, dayStart }: DateReading,
+  timestamp: string
+): boolean {
+  const clockTime = parseISO(formatDateCell(timestamp));
 
-  return matches.length > 0 && !matches.includes(true);
+  return dayStart === null
+    ? Math.abs(Date.parse(createdAt) - clockTime.getTime()) < MINUTE_MS
+    : isSameDay(dayStart, clockTime);
+}
+
+/** True if no reading is the time of `timestamp`, at its own UTC offset or the phone's. */
+function isDateEdited(readings: DateReadings, timestamp: string): boolean {
+  const validReadings = Object.values(readings).filter(
+    reading => reading !== null
+  );
+
+  return (
+    validReadings.length > 0 &&
+    !validReadings.some(
+      reading =>
+        matchesClockTime(reading, timestamp) ||
+        matchesClockTime(reading, formatRFC3339(parseISO(timestamp)))
+    )
+  );
 }
 
 /**
