@@ -51,3 +51,12 @@ export const DEFAULT_INVENTORY: Record<Unit, PlateInventory> = {
   kg: createDefaultInventory('kg'),
   lb: createDefaultInventory('lb')
 };
+
+export function getPairLimit({ pairCount }: PlateStock): number {
+  return pairCount === 'unlimited' ? Infinity : pairCount;
+}
+
+/** Returns the plate sizes of which the lifter has at least one pair. */
+export function getOwnedStock(inventory: PlateInventory): PlateInventory {
+  return inventory.filter(({ pairCount }) => pairCount !== 0);
+}
