@@ -30,6 +30,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 })
 }));
 
+// The real sheet opens and closes only after native layout events.
+jest.mock(
+  '@gorhom/bottom-sheet',
+  () => jest.requireActual('./fake-bottom-sheet').fakeBottomSheetModule
+);
+
 setUpTests();
 
 beforeEach(() => {
