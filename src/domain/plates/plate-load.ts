@@ -13,7 +13,7 @@ export interface PlateLoad {
 }
 
 /** `barOnly` is a target below the bar, and `aboveInventory` one above all plates owned. */
-type LoadStatus = 'exact' | 'closest' | 'barOnly' | 'aboveInventory';
+export type LoadStatus = 'exact' | 'closest' | 'barOnly' | 'aboveInventory';
 
 export interface PlateResult extends PlateLoad {
   status: LoadStatus;

@@ -28,6 +28,13 @@ export function countPlatesOfSize(stack: PlateStack, plate: number): number {
   return stack.find(group => group.plate === plate)?.count ?? 0;
 }
 
+export function hasCollars(
+  stack: PlateStack,
+  { collarWeight }: Equipment
+): boolean {
+  return stack.length > 0 && collarWeight > 0;
+}
+
 /** Returns the fixed-point load with `sideWeight` in plates per side. An empty bar has no collars. */
 export function getFixedLoad(
   sideWeight: number,

@@ -1,1 +1,52 @@
-export const plates = { inventoryTitle: 'Your plates' };
+import { formatEnglishCount } from '@/i18n/plurals';
+
+export const plates = {
+  mode: 'Calculator mode',
+  modes: { target: 'Find plates', reverse: 'Add up plates' },
+  targetWeight: 'Target weight',
+  targetPrompt: 'Enter a target weight',
+  load: 'On the bar',
+  exact: 'Exact',
+  closest: 'Closest',
+  barOnly: 'Bar only',
+  aboveInventory: 'This weight needs more plates than you own.',
+  perSide: 'Per side',
+  noPlates: 'No plates',
+  collar: (weight: string) => `Collar ${weight}`,
+  bar: (weight: string) => `Bar ${weight}`,
+  emptyBarbell: 'Barbell with no plates',
+  loadedBarbell: (count: number) =>
+    `Barbell with ${formatEnglishCount(count, { one: 'plate', other: 'plates' })} per side`,
+  showPlatesHint: 'Shows the plates for this load',
+  addPair: 'Add a pair',
+  addPlate: (weight: string) => `Add ${weight} per side`,
+  removePair: 'Per side · tap to take off',
+  removePlate: (group: string) => `${group}, take one off`,
+  emptyInventory: 'You have no plates yet. Add them under “Your plates”.',
+  clearBar: 'Clear the bar',
+  equipment: 'Equipment',
+  barWeight: 'Bar weight',
+  defaultBarWeight: 'Default bar weight',
+  customBar: 'Custom',
+  customBarWeight: 'Custom bar',
+  weightKept: (error: string, weight: string) =>
+    `${error}. Still using ${weight}.`,
+  inventoryTitle: 'Your plates',
+  inventoryUnit: 'Plate set',
+  inventoryUnits: { kg: 'Kilogram', lb: 'Pound' },
+  pairsOwned: 'Pairs you own',
+  pairsOf: (weight: string) => `Pairs of ${weight}`,
+  unlimited: 'Unlimited',
+  unlimitedPairsOf: (weight: string) => `Unlimited pairs of ${weight}`,
+  inventoryHint: 'Turn ∞ off to count the pairs of a size.',
+  collars: 'Collars',
+  collarWeight: 'One collar',
+  collarHint: 'Every load with plates includes two collars.',
+  reset: 'Reset to defaults',
+  resetTitle: 'Reset to defaults?',
+  resetMessages: {
+    kg: 'Your kilogram plates go back to the standard set, unlimited and without collars.',
+    lb: 'Your pound plates go back to the standard set, unlimited and without collars.'
+  },
+  resetConfirm: 'Reset'
+};

@@ -1,3 +1,52 @@
 import type { Messages } from '@/i18n/en';
+import { formatUkrainianCount } from '@/i18n/plurals';
 
-export const plates: Messages['plates'] = { inventoryTitle: 'Ваші диски' };
+export const plates: Messages['plates'] = {
+  mode: 'Режим калькулятора',
+  modes: { target: 'Підібрати', reverse: 'Порахувати' },
+  targetWeight: 'Потрібна вага',
+  targetPrompt: 'Введіть потрібну вагу',
+  load: 'Вага штанги',
+  exact: 'Точно',
+  closest: 'Найближче',
+  barOnly: 'Лише гриф',
+  aboveInventory: 'Для цієї ваги ваших дисків не вистачає.',
+  perSide: 'На бік',
+  noPlates: 'Без дисків',
+  collar: weight => `Замок ${weight}`,
+  bar: weight => `Гриф ${weight}`,
+  emptyBarbell: 'Штанга без дисків',
+  loadedBarbell: count =>
+    `Штанга, ${formatUkrainianCount(count, { one: 'диск', few: 'диски', many: 'дисків' })} на бік`,
+  showPlatesHint: 'Показує диски для цієї ваги',
+  addPair: 'Додати пару',
+  addPlate: weight => `Додати ${weight} на бік`,
+  removePair: 'На бік · торкніться, щоб зняти',
+  removePlate: group => `${group}, зняти один`,
+  emptyInventory: 'У вас ще немає дисків. Додайте їх у розділі «Ваші диски».',
+  clearBar: 'Зняти всі диски',
+  equipment: 'Обладнання',
+  barWeight: 'Вага грифа',
+  defaultBarWeight: 'Типова вага грифа',
+  customBar: 'Інша',
+  customBarWeight: 'Свій гриф',
+  weightKept: (error, weight) => `${error}. Поточне значення: ${weight}.`,
+  inventoryTitle: 'Ваші диски',
+  inventoryUnit: 'Набір дисків',
+  inventoryUnits: { kg: 'Кілограмові', lb: 'Фунтові' },
+  pairsOwned: 'Кількість пар',
+  pairsOf: weight => `Пари по ${weight}`,
+  unlimited: 'Без обмежень',
+  unlimitedPairsOf: weight => `Пари по ${weight} без обмежень`,
+  inventoryHint: 'Вимкніть ∞, щоб указати кількість пар.',
+  collars: 'Замки',
+  collarWeight: 'Один замок',
+  collarHint: 'Два замки входять у кожну вагу, крім порожнього грифа.',
+  reset: 'Скинути до типових',
+  resetTitle: 'Скинути до типових?',
+  resetMessages: {
+    kg: 'Ви повернетеся до типового набору в кілограмах: без обмежень і без замків.',
+    lb: 'Ви повернетеся до типового набору у фунтах: без обмежень і без замків.'
+  },
+  resetConfirm: 'Скинути'
+};
