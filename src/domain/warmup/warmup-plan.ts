@@ -66,3 +66,14 @@ export function planWarmup({
     workingLoad
   };
 }
+
+/** Returns the loads in the order that they are lifted, the working load last. */
+export function getPlanLoads({ sets, workingLoad }: WarmupPlan): PlateLoad[] {
+  return [...sets.map(({ load }) => load), workingLoad];
+}
+
+export function hasRepeatedLoad(loads: readonly PlateLoad[]): boolean {
+  return loads.some(
+    ({ achieved }, index) => achieved === loads[index - 1]?.achieved
+  );
+}
