@@ -14,90 +14,88 @@ async function planRamp(workingWeightText, settings) {
   await enterWorkingWeight(workingWeightText);
 }
 
-describe('ramp', () => {
-  test('an empty field shows the scheme in disabled rows', async () => {
-    await planRamp('');
+test('an empty field shows the scheme in disabled rows', async () => {
+  await planRamp('');
 
-    expect(
-      screen.getByRole('button', { name: 'Set 1, 40%, 8 reps' })
-    ).toBeDisabled();
-  });
+  expect(
+    screen.getByRole('button', { name: 'Set 1, 40%, 8 reps' })
+  ).toBeDisabled();
+});
 
-  test('a row shows its load, reps, percentage and plates', async () => {
-    await planRamp('150');
+test('a row shows its load, reps, percentage and plates', async () => {
+  await planRamp('150');
 
-    expect(screen.getByRole('button', { name: /^Set 3/ })).toHaveTextContent(
-      ['3', '120 kg × 3', '80%', '2 × 25'].join('')
-    );
-  });
+  expect(screen.getByRole('button', { name: /^Set 3/ })).toHaveTextContent(
+    ['3', '120 kg × 3', '80%', '2 × 25'].join('')
+  );
+});
 
-  test('the set count and the switch persist', async () => {
-    const { restartApp } = await renderApp();
-    await openTab('Warm-up');
+test('the set count and the switch persist', async () => {
+  const { restartApp } = await renderApp();
+  await openTab('Warm-up');
 
-    await selectOption('5 sets');
-    await toggleSwitch('Fewer plate changes');
-    await restartApp();
-    await openTab('Warm-up');
+  await selectOption('5 sets');
+  await toggleSwitch('Fewer plate changes');
+  await restartApp();
+  await openTab('Warm-up');
 
-    expect(screen.getByRole('button', { name: /^Set 5/ })).toBeVisible();
-    expect(screen.getByRole('switch')).toBeChecked();
-  });
+  expect(screen.getByRole('button', { name: /^Set 5/ })).toBeVisible();
+  expect(screen.getByRole('switch')).toBeChecked();
+});
 
-  test('"Fewer plate changes" shifts the loads and shows their real percentages', async () => {
-    await planRamp('140');
+test('"Fewer plate changes" shifts the loads and shows their real percentages', async () => {
+  await planRamp('140');
 
-    await toggleSwitch('Fewer plate changes');
+  await toggleSwitch('Fewer plate changes');
 
-    expect(getLoadRowLabels().slice(0, 3)).toEqual([
-      'Set 1, 43%, 60 kg, 8 reps, Per side: 1 × 20 kg',
-      'Set 2, 57%, 80 kg, 5 reps, Per side: 1 × 25 kg, 1 × 5 kg',
-      'Set 3, 86%, 120 kg, 3 reps, Per side: 2 × 25 kg'
-    ]);
-  });
+  expect(getLoadRowLabels().slice(0, 3)).toEqual([
+    'Set 1, 43%, 60 kg, 8 reps, Per side: 1 × 20 kg',
+    'Set 2, 57%, 80 kg, 5 reps, Per side: 1 × 25 kg, 1 × 5 kg',
+    'Set 3, 86%, 120 kg, 3 reps, Per side: 2 × 25 kg'
+  ]);
+});
 
-  test.each([
-    ['30', 1],
-    ['100', 0]
-  ])('%s kg shows %d same-load notes', async (text, noteCount) => {
-    await planRamp(text);
+test.each([
+  ['30', 1],
+  ['100', 0]
+])('%s kg shows %d same-load notes', async (text, noteCount) => {
+  await planRamp(text);
 
-    expect(
-      screen.queryAllByText('Same load – add reps if needed')
-    ).toHaveLength(noteCount);
-  });
+  expect(screen.queryAllByText('Same load – add reps if needed')).toHaveLength(
+    noteCount
+  );
+});
 
-  test('a working weight that cannot be loaded is marked as closest', async () => {
-    await planRamp('101');
+test('a working weight that cannot be loaded is marked as closest', async () => {
+  await planRamp('101');
 
-    expect(
-      screen.getByRole('button', { name: /^Working set/ })
-    ).toHaveTextContent(/100 kg.*Closest/);
-  });
+  expect(
+    screen.getByRole('button', { name: /^Working set/ })
+  ).toHaveTextContent(/100 kg.*Closest/);
+});
 
-  test('a working weight below the bar shows the bar only', async () => {
-    await planRamp('15');
+test('a working weight below the bar shows the bar only', async () => {
+  await planRamp('15');
 
-    expect(getLoadRowLabels()).toEqual([
-      'Working set, 20 kg. Bar only. No plates'
-    ]);
-  });
+  expect(getLoadRowLabels()).toEqual([
+    'Working set, 20 kg. Bar only. No plates'
+  ]);
+});
 
-  test('a working weight above all plates is reported', async () => {
-    await planRamp('200', { inventoryKg: buildInventory('kg', { 10: 4 }) });
+test('a working weight above all plates is reported', async () => {
+  await planRamp('200', { inventoryKg: buildInventory('kg', { 10: 4 }) });
 
-    expect(screen.getByText(/more plates than you own/)).toBeVisible();
-  });
+  expect(screen.getByText(/more plates than you own/)).toBeVisible();
+});
 
-  test('the loads are announced', async () => {
-    await planRamp('100');
+test('the loads are announced', async () => {
+  await planRamp('100');
 
-    await advanceTime(1000);
+  await advanceTime(1000);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^40\skg, 60\skg, 80\skg, Working set, 100\skg/)
-    );
-  });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^40\skg, 60\skg, 80\skg, Working set, 100\skg/)
+  );
 });
 
 describe('sheet', () => {
