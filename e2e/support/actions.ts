@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 interface OpenAppOptions {
   /** The stored file's initial content, without its version. */
@@ -49,4 +49,18 @@ export async function fillField(
   text: string
 ): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Drags `row` to the left with the mouse by `distance` pixels. */
+export async function swipeRow(row: Locator, distance: number): Promise<void> {
+  const { mouse } = row.page();
+  await row.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const startX = x + width - 20;
+  const centerY = y + height / 2;
+
+  await mouse.move(startX, centerY);
+  await mouse.down();
+  await mouse.move(startX - distance, centerY, { steps: 10 });
+  await mouse.up();
 }

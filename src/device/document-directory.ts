@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { readFileText } from '@/device/read-file-text';
 import type { FileDirectory } from '@/storage/file-directory';
 
 /** A move changes a `File`'s URI, so each operation creates its own. */
@@ -9,16 +10,7 @@ function createFile(name: string): File {
 export const documentDirectory: FileDirectory = {
   hasFile: name => createFile(name).exists,
 
-  async readText(name) {
-    try {
-      return await createFile(name).text();
-    } catch {
-      // iOS rejects both invalid UTF-8 and I/O errors; only the latter fail again here.
-      await createFile(name).bytes();
-
-      return null;
-    }
-  },
+  readText: name => readFileText(createFile(name)),
 
   writeText: (name, text) => createFile(name).write(text),
 

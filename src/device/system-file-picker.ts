@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { readFileText } from '@/device/read-file-text';
 import type { FilePicker, PickedDirectory } from '@/lib/device';
 import { isRecord } from '@/storage/type-guards';
 
@@ -44,16 +45,5 @@ export const systemFilePicker: FilePicker = {
     }
   },
 
-  async readText({ uri }) {
-    const file = new File(uri);
-
-    try {
-      return await file.text();
-    } catch {
-      // iOS rejects both invalid UTF-8 and I/O errors; only the latter fail again here.
-      await file.bytes();
-
-      return null;
-    }
-  }
+  readText: ({ uri }) => readFileText(new File(uri))
 };
