@@ -26,14 +26,8 @@ function findExerciseRecords(exerciseLog: Log): LogEntry[] {
   for (const entry of exerciseLog) {
     const isBestEstimate = entry.e1rmKg > bestEstimateKg + MIN_IMPROVEMENT_KG;
     const isBestWeight = entry.weightKg > bestWeightKg + MIN_IMPROVEMENT_KG;
-
-    if (isBestEstimate) {
-      bestEstimateKg = entry.e1rmKg;
-    }
-
-    if (isBestWeight) {
-      bestWeightKg = entry.weightKg;
-    }
+    bestEstimateKg = Math.max(bestEstimateKg, entry.e1rmKg);
+    bestWeightKg = Math.max(bestWeightKg, entry.weightKg);
 
     if (
       (isBestEstimate || isBestWeight) &&
