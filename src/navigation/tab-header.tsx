@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { CONTENT_COLUMN, SPACE } from '@/theme/metrics';
 
 interface TabHeaderProps {
   title: string;
-  /** Shown opposite the title. */
+  /** Shown opposite the title. It never wraps, so the header keeps its height. */
   children?: ReactNode;
 }
 
@@ -16,12 +15,12 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
 
   return (
     <View style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <SplitRow style={styles.header}>
+      <View style={styles.header}>
         <Text role="heading" variant="title">
           {title}
         </Text>
         {children}
-      </SplitRow>
+      </View>
     </View>
   );
 }
@@ -29,6 +28,9 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: {
     ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.md,
     paddingBottom: SPACE.sm

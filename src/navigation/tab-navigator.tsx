@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/icon';
 import { LogScreen } from '@/features/log/screens/log-screen';
 import { OneRepMaxScreen } from '@/features/one-rep-max/screens/one-rep-max-screen';
 import { PlatesScreen } from '@/features/plates/screens/plates-screen';
+import { RestEndMark } from '@/features/rest-timer/components/rest-end-mark';
 import { RestTimer } from '@/features/rest-timer/components/rest-timer';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 import { WarmupScreen } from '@/features/warmup/screens/warmup-screen';
@@ -54,7 +55,11 @@ export function TabNavigator(): ReactNode {
         title: tabs[route.name],
         header: () => (
           <TabHeader title={tabs[route.name]}>
-            {CALCULATOR_TABS.includes(route.name) && <RestTimer />}
+            {CALCULATOR_TABS.includes(route.name) ? (
+              <RestTimer />
+            ) : (
+              <RestEndMark />
+            )}
           </TabHeader>
         ),
         // Without it, iOS appends an English "tab, 1 of 5".
