@@ -1,4 +1,10 @@
+import { listExercises, type Exercise } from '@/domain/exercises';
 import type { Log, LogEntry } from '@/domain/log-entry';
+import { memoizeByLog } from '@/domain/memoize-by-log';
+
+export interface ExerciseSummary extends Exercise {
+  bestEntry: LogEntry;
+}
 
 export function calculateVolumeKg(log: Log): number {
   return log.reduce(
@@ -19,3 +25,12 @@ export function findBestEntry(log: Log): LogEntry | undefined {
 
   return bestEntry;
 }
+
+/** Returns each exercise with its best entry, the most recently trained first. */
+export const summarizeExercises = memoizeByLog(
+  (log): readonly ExerciseSummary[] =>
+    listExercises(log).map(exercise => ({
+      ...exercise,
+      bestEntry: findBestEntry(exercise.entries)!
+    }))
+);

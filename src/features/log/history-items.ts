@@ -7,12 +7,16 @@ export type HistoryItem =
       type: 'entry';
       key: string;
       entry: LogEntry;
+      isRecord: boolean;
       isFirstRow: boolean;
       isLastRow: boolean;
     };
 
 /** Flattens `log` into list items: days newest first, each followed by its entries. */
-export function createHistoryItems(log: Log): HistoryItem[] {
+export function createHistoryItems(
+  log: Log,
+  recordIds: ReadonlySet<string>
+): HistoryItem[] {
   return groupByDay(log)
     .reverse()
     .flatMap((day): HistoryItem[] => [
@@ -21,6 +25,7 @@ export function createHistoryItems(log: Log): HistoryItem[] {
         type: 'entry',
         key: entry.id,
         entry,
+        isRecord: recordIds.has(entry.id),
         isFirstRow: index === 0,
         isLastRow: index === day.entries.length - 1
       }))

@@ -6,6 +6,7 @@ import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import type { LogEntry } from '@/domain/log-entry';
 import { SwipeToDelete } from '@/features/log/components/swipe-to-delete';
+import { formatSet } from '@/features/log/format-set';
 import { useDeleteEntry } from '@/features/log/hooks/use-delete-entry';
 import { useLocale } from '@/i18n/locale';
 import { useStackNavigation } from '@/lib/routes';
@@ -15,9 +16,15 @@ import { SPACE } from '@/theme/metrics';
 interface EntryRowProps {
   entry: LogEntry;
   isRecord: boolean;
+  /** False in the history of one exercise, whose screen already names it. */
+  isNameShown: boolean;
 }
 
-export function EntryRow({ entry, isRecord }: EntryRowProps): ReactNode {
+export function EntryRow({
+  entry,
+  isRecord,
+  isNameShown
+}: EntryRowProps): ReactNode {
   const {
     messages,
     formatEstimate,
@@ -30,13 +37,16 @@ export function EntryRow({ entry, isRecord }: EntryRowProps): ReactNode {
   const unit = useSetting('unit');
 
   const name = formatExerciseName(entry.exercise);
-  const setText = `${formatLoggedWeight(entry.weightKg, unit)} ×\u00a0${entry.reps}`;
+  const setText = formatSet(
+    formatLoggedWeight(entry.weightKg, unit),
+    entry.reps
+  );
   const estimateText = messages.log.estimate(
     formatEstimate(entry.e1rmKg, unit)
   );
   const timeText = formatTime(new Date(entry.createdAt));
   const description = [
-    name,
+    isNameShown && name,
     setText,
     estimateText,
     timeText,
@@ -44,6 +54,11 @@ export function EntryRow({ entry, isRecord }: EntryRowProps): ReactNode {
   ]
     .filter(Boolean)
     .join(', ');
+  const estimate = (
+    <Text variant="caption" color="mutedText" isTabular style={styles.trailing}>
+      {estimateText}
+    </Text>
+  );
 
   return (
     <SwipeToDelete entryId={entry.id} onDelete={deleteEntry}>
@@ -63,10 +78,15 @@ export function EntryRow({ entry, isRecord }: EntryRowProps): ReactNode {
       >
         <View style={styles.lines}>
           <SplitRow style={styles.line}>
-            <Text>{name}</Text>
-            <Text variant="strong" isTabular style={styles.trailing}>
+            {isNameShown && <Text>{name}</Text>}
+            <Text
+              variant="strong"
+              isTabular
+              style={isNameShown && styles.trailing}
+            >
               {setText}
             </Text>
+            {!isNameShown && estimate}
           </SplitRow>
           <SplitRow style={[styles.line, styles.detailLine]}>
             <Text variant="caption" color="mutedText" isTabular>
@@ -75,14 +95,7 @@ export function EntryRow({ entry, isRecord }: EntryRowProps): ReactNode {
             {isRecord && (
               <Badge label={messages.log.recordMark} tone="success" />
             )}
-            <Text
-              variant="caption"
-              color="mutedText"
-              isTabular
-              style={styles.trailing}
-            >
-              {estimateText}
-            </Text>
+            {isNameShown && estimate}
           </SplitRow>
         </View>
       </PressableRow>
@@ -92,7 +105,7 @@ export function EntryRow({ entry, isRecord }: EntryRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   lines: { flex: 1 },
-  line: { columnGap: SPACE.sm, rowGap: 0 },
+  line: { justifyContent: 'flex-start', columnGap: SPACE.sm, rowGap: 0 },
   // As tall as a badge, so that a record does not change the row's height.
   detailLine: { minHeight: 22 },
   trailing: { marginLeft: 'auto', textAlign: 'right' }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { HistoryList } from '@/features/log/components/history-list';
+import { LogBrowser } from '@/features/log/components/log-browser';
 import { LogStats } from '@/features/log/components/log-stats';
 import { useLocale } from '@/i18n/locale';
 import type { TabScreenProps } from '@/lib/routes';
@@ -33,7 +33,7 @@ export function LogScreen({ navigation }: TabScreenProps<'Log'>): ReactNode {
 
   return (
     <Screen isScrollable={false}>
-      <HistoryList log={log} header={<LogStats log={log} />} />
+      <LogBrowser log={log} />
     </Screen>
   );
 }
