@@ -1,0 +1,342 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId
+} from 'react-native-gesture-handler/jest-utils';
+import { RenameExerciseScreen } from '@/features/progress/screens/rename-exercise-screen';
+import {
+  enterSet,
+  fillField,
+  getEntryRowLabels,
+  pressButton,
+  selectOption,
+  swipeEntry
+} from '../../support/actions';
+import { buildEntry } from '../../support/factories';
+import { getChart, openProgress } from '../../support/progress-actions';
+import { advanceTime, renderApp } from '../../support/render-app';
+
+function buildSingle(createdAt, weightKg) {
+  return buildEntry({ createdAt, weightKg, reps: 1 });
+}
+
+const squats = [
+  buildSingle('2024-01-10T10:00', 80),
+  buildSingle('2025-09-01T10:00', 90),
+  buildSingle('2026-04-01T10:00', 100),
+  buildSingle('2026-05-20T10:00', 120),
+  buildSingle('2026-06-10T10:00', 112.5)
+];
+const bench = buildEntry({ exercise: 'Bench', weightKg: 70 });
+
+async function renderSquatProgress(
+  entries = [...squats, bench],
+  settings = {}
+) {
+  const app = await renderApp({ entries, settings });
+  await openProgress('Squat');
+
+  return app;
+}
+
+/** Jest has no layout engine, so the plot gets a width of 300. */
+function measureChart() {
+  fireEvent(screen.getByTestId('chart-plot'), 'layout', {
+    nativeEvent: { layout: { width: 300 } }
+  });
+  fireEvent(
+    screen.getByTestId('chart-digit', { includeHiddenElements: true }),
+    'layout',
+    {
+      nativeEvent: { layout: { width: 8 } }
+    }
+  );
+}
+
+describe('the chart', () => {
+  test('has a text summary of its default range', async () => {
+    await renderSquatProgress();
+
+    expect(getChart()).toHaveAccessibleName(
+      'Estimated 1RM chart, 3 training days: from 100 kg on Apr 1, 2026 to 112.5 kg on Jun 10, 2026. Change +12.5 kg, best 120 kg.'
+    );
+  });
+
+  test.each([
+    ['1 month', '−7.5 kg'],
+    ['1 year', '+22.5 kg'],
+    ['All time', '+32.5 kg']
+  ])('shows the change over %s as %s', async (range, expectedChange) => {
+    await renderSquatProgress();
+
+    await selectOption(range);
+
+    expect(screen.getByText(expectedChange)).toBeVisible();
+  });
+
+  test('announces the summary of a newly selected range', async () => {
+    await renderSquatProgress();
+
+    await selectOption('All time');
+    await advanceTime(1000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('5 training days')
+    );
+  });
+
+  test('uses the current unit', async () => {
+    await renderSquatProgress(squats, { unit: 'lb' });
+
+    expect(getChart()).toHaveAccessibleName(
+      /from 220 lb .* to 248 lb .* Change \+28 lb/
+    );
+  });
+
+  test('puts sets at 23:56 and 00:01 on two days', async () => {
+    await renderSquatProgress([
+      buildSingle('2026-06-01T23:56', 100),
+      buildSingle('2026-06-02T00:01', 95)
+    ]);
+
+    expect(getChart()).toHaveAccessibleName(
+      /2 training days: from 100 kg on Jun 1, 2026 to 95 kg on Jun 2, 2026/
+    );
+  });
+
+  test('explains why a single day has no change', async () => {
+    await renderSquatProgress([squats[4]]);
+
+    expect(screen.getByText(/^One training day in this period/)).toBeVisible();
+  });
+
+  test('opens on All time for an exercise that was last trained years ago', async () => {
+    await renderSquatProgress([squats[0]]);
+
+    expect(screen.getByRole('radio', { name: 'All time' })).toBeChecked();
+  });
+
+  test('names the last training date in a range without sets', async () => {
+    await renderSquatProgress([squats[0]]);
+
+    await selectOption('1 month');
+
+    expect(screen.getByText('The last one was on Jan 10, 2024.')).toBeVisible();
+  });
+
+  test('returns from a range without sets with "Show all time"', async () => {
+    await renderSquatProgress([squats[0]]);
+    await selectOption('1 month');
+
+    await pressButton('Show all time');
+
+    expect(getChart()).toHaveAccessibleName(/80 kg on Jan 10, 2024/);
+  });
+
+  test.each(['pan', 'tap'])(
+    'shows the day nearest to a %s',
+    async gestureName => {
+      await renderSquatProgress();
+      measureChart();
+
+      await act(async () =>
+        fireGestureHandler(getByGestureTestId(`chart-${gestureName}`), [
+          { state: State.ACTIVE, x: 190 }
+        ])
+      );
+
+      expect(getChart()).toHaveTextContent(/120 kg × 1May 20, 2026/);
+    }
+  );
+
+  test.each([
+    ['decrement', /^May 20, 2026, 120\skg/],
+    ['increment', /^Jun 10, 2026, 112\.5\skg/]
+  ])(
+    'answers a screen reader’s %s on the last day with %s',
+    async (actionName, text) => {
+      await renderSquatProgress();
+
+      fireEvent(getChart(), 'accessibilityAction', {
+        nativeEvent: { actionName }
+      });
+
+      expect(getChart()).toHaveAccessibilityValue({ text });
+    }
+  );
+});
+
+describe('the history', () => {
+  test('lists the sets of this exercise, without its name', async () => {
+    await renderSquatProgress([squats[0], squats[1], bench]);
+
+    expect(getEntryRowLabels()).toEqual([
+      '90 kg × 1, 1RM 90 kg, 10:00, Personal record',
+      '80 kg × 1, 1RM 80 kg, 10:00'
+    ]);
+    expect(screen.getAllByText('Squat')).toHaveLength(1);
+  });
+
+  test('puts sets at 23:56 and 00:01 under two day headers', async () => {
+    await renderSquatProgress([
+      buildSingle('2026-06-14T23:56', 100),
+      buildSingle('2026-06-15T00:01', 95)
+    ]);
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+
+  test('becomes an empty state when its last entry is deleted', async () => {
+    await renderSquatProgress([squats[0]]);
+
+    await swipeEntry(squats[0]);
+
+    expect(
+      screen.getByText('The log has no more sets of “Squat”.')
+    ).toBeVisible();
+  });
+
+  test('returns when the deletion of its last entry is undone', async () => {
+    await renderSquatProgress([squats[0]]);
+    await swipeEntry(squats[0]);
+
+    await pressButton('Undo');
+
+    expect(getEntryRowLabels()).toEqual(['80 kg × 1, 1RM 80 kg, 10:00']);
+  });
+
+  test('offers to go back when its last entry moves to another exercise', async () => {
+    await renderSquatProgress([squats[0]]);
+    await pressButton(/^80\skg/);
+    enterSet({ exercise: 'Bench' });
+    await pressButton('Save');
+
+    await pressButton('Go back');
+
+    expect(screen.getByRole('button', { name: /^Bench, best/ })).toBeVisible();
+  });
+});
+
+describe('renaming', () => {
+  const entries = [squats[0], squats[1], bench];
+
+  async function enterName(name) {
+    await pressButton('Rename exercise');
+    fillField('Name', name);
+  }
+
+  async function saveName(name) {
+    await enterName(name);
+    await pressButton('Save');
+  }
+
+  async function readStoredNames(app) {
+    return (await app.readStoredFile()).entries.map(({ exercise }) => exercise);
+  }
+
+  test.each([
+    [' Back  Squat ', 'Back Squat'],
+    ['SQUAT', 'SQUAT']
+  ])(
+    'to "%s" stores "%s" in all entries of the exercise',
+    async (text, expectedName) => {
+      const app = await renderSquatProgress(entries);
+
+      await saveName(text);
+
+      expect(await readStoredNames(app)).toEqual([
+        expectedName,
+        expectedName,
+        'Bench'
+      ]);
+    }
+  );
+
+  test('returns to the progress screen under the new name', async () => {
+    await renderSquatProgress(entries);
+
+    await saveName('Back Squat');
+
+    expect(screen.getByRole('heading', { name: 'Back Squat' })).toBeVisible();
+  });
+
+  test('keeps the selected range', async () => {
+    await renderSquatProgress();
+    await selectOption('1 year');
+
+    await saveName('Back Squat');
+
+    expect(screen.getByRole('radio', { name: '1 year' })).toBeChecked();
+  });
+
+  test.each(['  ', 'Squat '])('disables Save for "%s"', async text => {
+    await renderSquatProgress(entries);
+
+    await enterName(text);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('asks before merging into an existing name', async () => {
+    await renderSquatProgress(entries);
+
+    await saveName('bench');
+
+    expect(
+      screen.getByText(
+        /^“Bench” is already in the log. Merging adds 2 sets of “Squat”/
+      )
+    ).toBeVisible();
+  });
+
+  test('changes nothing when the merge is canceled', async () => {
+    const app = await renderSquatProgress(entries);
+    await saveName('bench');
+
+    await pressButton('Cancel');
+
+    expect(await readStoredNames(app)).toEqual(['Squat', 'Squat', 'Bench']);
+  });
+
+  test('stores merged entries in the existing spelling', async () => {
+    const app = await renderSquatProgress(entries);
+    await saveName('bench');
+
+    await pressButton('Merge');
+
+    expect(await readStoredNames(app)).toEqual(['Bench', 'Bench', 'Bench']);
+  });
+
+  test('shows the sets of both exercises after a merge', async () => {
+    await renderSquatProgress(entries);
+    await saveName('bench');
+
+    await pressButton('Merge');
+
+    expect(getEntryRowLabels()).toHaveLength(3);
+  });
+
+  test('asks before going back with an unsaved name', async () => {
+    await renderSquatProgress(entries);
+    await enterName('Back Squat');
+
+    // The header's back button is a native view, so the test calls its action.
+    await act(async () =>
+      screen.UNSAFE_getByType(RenameExerciseScreen).props.navigation.goBack()
+    );
+
+    expect(screen.getByText('The new name is not saved.')).toBeVisible();
+  });
+
+  test('starts with an empty field for "Unnamed lift"', async () => {
+    await renderApp({ entries: [buildEntry({ exercise: 'Unnamed lift' })] });
+    await openProgress('Unnamed lift');
+
+    await pressButton('Rename exercise');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+});
