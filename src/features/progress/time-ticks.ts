@@ -51,7 +51,7 @@ function hasOverlap(ticks: TimeTick[]): boolean {
   );
 }
 
-/** Drops every second tick until no labels overlap. `anchorTick` always stays. */
+/** Halves `ticks` until no labels overlap. `anchorTick` always stays. */
 function removeOverlaps(ticks: TimeTick[], anchorTick: TimeTick): TimeTick[] {
   if (!hasOverlap(ticks)) {
     return ticks;

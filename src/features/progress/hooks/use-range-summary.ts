@@ -3,7 +3,7 @@ import { calculateChange, type DailyBest } from '@/domain/progress';
 import { useLocale } from '@/i18n/locale';
 import { useSetting } from '@/store/store-hooks';
 
-export type Trend = 'up' | 'down' | 'flat';
+type Trend = 'up' | 'down' | 'flat';
 
 const TREND_SIGNS: Record<Trend, string> = { up: '+', down: '−', flat: '' };
 

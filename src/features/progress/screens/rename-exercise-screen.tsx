@@ -6,6 +6,7 @@ import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_EXERCISE_NAME_LENGTH } from '@/domain/exercise-name';
+import { DiscardDialog } from '@/features/log/components/discard-dialog';
 import { useDiscardGuard } from '@/features/log/hooks/use-discard-guard';
 import { useRenameForm } from '@/features/progress/hooks/use-rename-form';
 import { useLocale } from '@/i18n/locale';
@@ -18,7 +19,7 @@ export function RenameExerciseScreen({
 }: StackScreenProps<'RenameExercise'>): ReactNode {
   const { exerciseName } = route.params;
   const { messages, formatExerciseName } = useLocale();
-  const { common, log, progress } = messages;
+  const { common, progress } = messages;
   const { playHaptic } = useDevice();
   const { showToast } = useActions();
   const form = useRenameForm(exerciseName);
@@ -82,19 +83,7 @@ export function RenameExerciseScreen({
           onClose={() => setIsConfirmingMerge(false)}
         />
       )}
-      {guard.isConfirming && (
-        <Dialog
-          title={log.discardTitle}
-          message={progress.discardMessage}
-          action={{
-            label: log.discard,
-            variant: 'danger',
-            onPress: guard.confirmDiscard
-          }}
-          closeLabel={log.keepEditing}
-          onClose={guard.cancelDiscard}
-        />
-      )}
+      <DiscardDialog guard={guard} message={progress.discardMessage} />
     </Screen>
   );
 }
