@@ -92,6 +92,18 @@ test.each([
   }
 );
 
+test('a month at 200% text keeps its first and last tick', () => {
+  const { timeTicks } = buildLayout(
+    [
+      ['2026-05-13T10:00', 100],
+      ['2026-06-11T10:00', 100]
+    ],
+    { language: 'uk', plotWidth: 195, digitWidth: 17 }
+  );
+
+  expect(timeTicks.map(({ label }) => label)).toEqual(['17.05', '07.06']);
+});
+
 describe('for any data, width and text size', () => {
   const singlesArbitrary = fc
     .constantFrom(3, 20, 100, 800, 4000)

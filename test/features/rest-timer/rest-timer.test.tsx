@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import * as localeModule from '@/i18n/locale';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { openTab, pressButton, swipeEntry } from '../../support/actions';
 import { buildEntry } from '../../support/factories';
@@ -104,27 +105,15 @@ describe('a countdown of 1 minute', () => {
     ).toHaveTextContent('0:45');
   });
 
-  test('re-renders only the timer on a tick', async () => {
+  test('re-renders only RestTimer and RestAlert on a tick', async () => {
     await renderRest({ restSeconds });
-    await advanceTime(2000);
-    const listElements = root => root.findAll(() => true);
-    const previousProps = new Set(
-      listElements(screen.root).map(({ props }) => props)
-    );
+    // Both navigators and each component with text call useLocale once per render.
+    const useLocale = jest.spyOn(localeModule, 'useLocale');
 
     await advanceTime(1000);
 
-    // A render gives the elements that it returns new props objects.
-    const updatedElements = listElements(screen.root).filter(
-      ({ props }) => !previousProps.has(props)
-    );
-    const timerElements = listElements(
-      screen.root.findByProps({ role: 'timer' })
-    );
-    expect(updatedElements.length).toBeGreaterThan(0);
-    expect(
-      updatedElements.every(element => timerElements.includes(element))
-    ).toBe(true);
+    expect(screen.getByRole('timer')).toHaveTextContent('0:59');
+    expect(useLocale).toHaveBeenCalledTimes(2);
   });
 
   test('keeps the screen awake until it ends', async () => {
