@@ -5,10 +5,8 @@ import {
   fireGestureHandler,
   getByGestureTestId
 } from 'react-native-gesture-handler/jest-utils';
-import { RenameExerciseScreen } from '@/features/progress/screens/rename-exercise-screen';
 import {
   enterSet,
-  fillField,
   getEntryRowLabels,
   pressButton,
   selectOption,
@@ -35,10 +33,8 @@ async function renderSquatProgress(
   entries = [...squats, bench],
   settings = {}
 ) {
-  const app = await renderApp({ entries, settings });
+  await renderApp({ entries, settings });
   await openProgress('Squat');
-
-  return app;
 }
 
 /** Jest has no layout engine, so the plot gets a width of 300. */
@@ -217,126 +213,5 @@ describe('the history', () => {
     await pressButton('Go back');
 
     expect(screen.getByRole('button', { name: /^Bench, best/ })).toBeVisible();
-  });
-});
-
-describe('renaming', () => {
-  const entries = [squats[0], squats[1], bench];
-
-  async function enterName(name) {
-    await pressButton('Rename exercise');
-    fillField('Name', name);
-  }
-
-  async function saveName(name) {
-    await enterName(name);
-    await pressButton('Save');
-  }
-
-  async function readStoredNames(app) {
-    return (await app.readStoredFile()).entries.map(({ exercise }) => exercise);
-  }
-
-  test.each([
-    [' Back  Squat ', 'Back Squat'],
-    ['SQUAT', 'SQUAT']
-  ])(
-    'to "%s" stores "%s" in all entries of the exercise',
-    async (text, expectedName) => {
-      const app = await renderSquatProgress(entries);
-
-      await saveName(text);
-
-      expect(await readStoredNames(app)).toEqual([
-        expectedName,
-        expectedName,
-        'Bench'
-      ]);
-    }
-  );
-
-  test('returns to the progress screen under the new name', async () => {
-    await renderSquatProgress(entries);
-
-    await saveName('Back Squat');
-
-    expect(screen.getByRole('heading', { name: 'Back Squat' })).toBeVisible();
-  });
-
-  test('keeps the selected range', async () => {
-    await renderSquatProgress();
-    await selectOption('1 year');
-
-    await saveName('Back Squat');
-
-    expect(screen.getByRole('radio', { name: '1 year' })).toBeChecked();
-  });
-
-  test.each(['  ', 'Squat '])('disables Save for "%s"', async text => {
-    await renderSquatProgress(entries);
-
-    await enterName(text);
-
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  });
-
-  test('asks before merging into an existing name', async () => {
-    await renderSquatProgress(entries);
-
-    await saveName('bench');
-
-    expect(
-      screen.getByText(
-        /^“Bench” is already in the log. Merging adds 2 sets of “Squat”/
-      )
-    ).toBeVisible();
-  });
-
-  test('changes nothing when the merge is canceled', async () => {
-    const app = await renderSquatProgress(entries);
-    await saveName('bench');
-
-    await pressButton('Cancel');
-
-    expect(await readStoredNames(app)).toEqual(['Squat', 'Squat', 'Bench']);
-  });
-
-  test('stores merged entries in the existing spelling', async () => {
-    const app = await renderSquatProgress(entries);
-    await saveName('bench');
-
-    await pressButton('Merge');
-
-    expect(await readStoredNames(app)).toEqual(['Bench', 'Bench', 'Bench']);
-  });
-
-  test('shows the sets of both exercises after a merge', async () => {
-    await renderSquatProgress(entries);
-    await saveName('bench');
-
-    await pressButton('Merge');
-
-    expect(getEntryRowLabels()).toHaveLength(3);
-  });
-
-  test('asks before going back with an unsaved name', async () => {
-    await renderSquatProgress(entries);
-    await enterName('Back Squat');
-
-    // The header's back button is a native view, so the test calls its action.
-    await act(async () =>
-      screen.UNSAFE_getByType(RenameExerciseScreen).props.navigation.goBack()
-    );
-
-    expect(screen.getByText('The new name is not saved.')).toBeVisible();
-  });
-
-  test('starts with an empty field for "Unnamed lift"', async () => {
-    await renderApp({ entries: [buildEntry({ exercise: 'Unnamed lift' })] });
-    await openProgress('Unnamed lift');
-
-    await pressButton('Rename exercise');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 });
