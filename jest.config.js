@@ -47,6 +47,7 @@ const logicProject = {
   testPathIgnorePatterns: ['<rootDir>/test/device/'],
   setupFiles: ['<rootDir>/test/support/seed-property-tests.ts'],
   moduleNameMapper: sourceAlias,
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns
 };
 

@@ -34,6 +34,8 @@ const repository = createFileRepository(
   createPreviewDirectory(new URLSearchParams(location.search))
 );
 
+// The screen benchmark times a launch from here, after the log is generated.
+performance.mark('launch');
 registerRootComponent(() => (
   <App repository={repository} device={browserDevice} />
 ));

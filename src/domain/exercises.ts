@@ -71,13 +71,6 @@ export function findExercise(log: Log, name: string): Exercise | undefined {
   return indexExercisesByKey(log).get(getExerciseKey(name));
 }
 
-/** Returns the exercises whose name contains `query`, the most recent first. */
-export function searchExercises(log: Log, query: string): Exercise[] {
-  const queryKey = getExerciseKey(query);
-
-  return listExercises(log).filter(({ key }) => key.includes(queryKey));
-}
-
 /** Returns the name to store for `text`, in the spelling that `log` already has. */
 export function resolveExerciseName(log: Log, text: string): string {
   const name = createExerciseName(text);
@@ -90,9 +83,11 @@ export function resolveExerciseName(log: Log, text: string): string {
  * complete name filters nothing, so the next exercise stays one tap away.
  */
 export function suggestExercises(log: Log, text: string): Exercise[] {
-  const query = findExercise(log, text) ? '' : text;
+  const queryKey = findExercise(log, text) ? '' : getExerciseKey(text);
 
-  return searchExercises(log, query)
-    .filter(({ name }) => name !== UNNAMED_EXERCISE)
+  return listExercises(log)
+    .filter(
+      ({ key, name }) => key.includes(queryKey) && name !== UNNAMED_EXERCISE
+    )
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -18,7 +18,7 @@ export type WarmupSetCount = (typeof WARMUP_SET_COUNTS)[number];
 export const REST_DURATIONS = [
   0, 60, 90, 120, 150, 180, 210, 240, 270, 300
 ] as const;
-export type RestDuration = (typeof REST_DURATIONS)[number];
+type RestDuration = (typeof REST_DURATIONS)[number];
 
 export interface Settings {
   unit: Unit;

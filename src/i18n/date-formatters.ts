@@ -10,8 +10,6 @@ export interface DateFormatters {
   formatTime: (date: Date) => string;
   /** "Mar 2, 2026". */
   formatDate: (date: Date) => string;
-  /** "Mar 2". */
-  formatMonthDay: (date: Date) => string;
   /** "Mar". */
   formatMonth: (date: Date) => string;
   /** "Today", "Yesterday" or "Mon, Mar 2", with the year if it is not that of `today`. */
@@ -66,7 +64,6 @@ export function createDateFormatters(
   return {
     formatTime: date => format(date, timePattern, { locale }),
     formatDate: date => format(date, fullDate, { locale }),
-    formatMonthDay: date => format(date, monthDay, { locale }),
     formatMonth: date => format(date, 'LLL', { locale }),
     formatDay
   };

@@ -2,7 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/theme/colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   colorScheme: ColorScheme;

@@ -66,12 +66,16 @@ export async function swipeEntry(
   await advanceTime(200);
 }
 
-/** Returns what a screen reader says for each mounted log row, from the top. */
-export function getEntryRowLabels() {
+/** Returns what a screen reader says for each mounted list row with `hint`, from the top. */
+export function getListRowLabels(hint) {
   return screen
-    .queryAllByHintText('Opens the set for editing')
+    .queryAllByHintText(hint)
     .sort((first, second) => getListIndex(first) - getListIndex(second))
     .map(row => row.props.accessibilityLabel.replaceAll('\u00a0', ' '));
+}
+
+export function getEntryRowLabels() {
+  return getListRowLabels('Opens the set for editing');
 }
 
 /** FlashList recycles cells, so their order in the tree is not their order on screen. */

@@ -22,7 +22,7 @@ export const typedWeightArbitrary = unitArbitrary.chain(unit =>
   }))
 );
 
-export function createInventoryArbitrary(unit) {
+function createInventoryArbitrary(unit) {
   const pairCount = fc.oneof(fc.nat(20), fc.constant('unlimited'));
 
   return fc.tuple(
@@ -59,7 +59,7 @@ const timestampArbitrary = fc
   )
   .map(date => date.toISOString());
 
-export const entryArbitrary = fc
+const entryArbitrary = fc
   .record({
     id: fc.stringMatching(/^[\w-]{21}$/),
     exercise: fc
@@ -77,7 +77,7 @@ export const entryArbitrary = fc
   })
   .map(createLogEntry);
 
-export const logArbitrary = fc
+const logArbitrary = fc
   .uniqueArray(entryArbitrary, { selector: ({ id }) => id })
   .map(sortEntries);
 

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, selectOption } from './actions';
+import {
+  getListRowLabels,
+  openTab,
+  pressButton,
+  selectOption
+} from './actions';
 
 export async function openExerciseList() {
   await openTab('Log');
@@ -11,16 +16,8 @@ export async function openProgress(exerciseName) {
   await pressButton(new RegExp(`^${exerciseName}, best`));
 }
 
-/** Returns what a screen reader says for each mounted exercise row, from the top. */
 export function getExerciseRowLabels() {
-  return screen
-    .queryAllByHintText('Opens the chart and history')
-    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
-    .map(row => row.props.accessibilityLabel.replaceAll('\u00a0', ' '));
-}
-
-function getCellIndex(element) {
-  return element.props.index ?? getCellIndex(element.parent);
+  return getListRowLabels('Opens the chart and history');
 }
 
 export function getChart() {

@@ -8,7 +8,7 @@ import { useLocale } from '@/i18n/locale';
 import { announceMessage } from '@/lib/use-announcement';
 import { SPACE } from '@/theme/metrics';
 
-export interface StepperOption<Value> {
+interface StepperOption<Value> {
   value: Value;
   label: string;
   /** Defaults to `label`. */

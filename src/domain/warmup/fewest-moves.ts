@@ -66,11 +66,14 @@ function rankLoads(
 ): { load: PlateLoad; cost: number }[] {
   return loads
     .filter(
-      load => toFixedPoint(nextLoad.achieved - load.achieved) >= fixedMinIncrease
+      load =>
+        toFixedPoint(nextLoad.achieved - load.achieved) >= fixedMinIncrease
     )
     .map(load => {
       const { takeOff } = getPlateChange(load.perSide, nextLoad.perSide);
-      const deviation = Math.abs(toFixedPoint(load.achieved) - fixedSchemeWeight);
+      const deviation = Math.abs(
+        toFixedPoint(load.achieved) - fixedSchemeWeight
+      );
 
       return { load, cost: countPlates(takeOff) * REMOVAL_COST + deviation };
     })
@@ -100,7 +103,10 @@ export function minimizePlateMoves(
 
     let bestRamp: PartialRamp = { loads: [], cost: Infinity };
 
-    for (const { load, cost } of rankLoads(setChoices[setCount - 1]!, nextLoad)) {
+    for (const { load, cost } of rankLoads(
+      setChoices[setCount - 1]!,
+      nextLoad
+    )) {
       if (cost >= bestRamp.cost) {
         break;
       }

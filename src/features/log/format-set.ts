@@ -1,4 +1,4 @@
-/** Returns "100 kg × 5", which can wrap only before the "×". */
-export function formatSet(weightText: string, reps: number): string {
-  return `${weightText} ×\u00a0${reps}`;
+/** Returns "100 kg × 5" or "100 kg × 5, 4". The "×" wraps with the reps. */
+export function formatSet(weightText: string, ...repCounts: number[]): string {
+  return `${weightText} ×\u00a0${repCounts.join(', ')}`;
 }

@@ -73,11 +73,14 @@ test.each([
   [23.75, 20, []],
   [25, 27.5, [1.25]],
   [100, 100, [25, 10, 2.5]]
-])('with 2.5 kg collars, target %d loads %d', (targetWeight, achieved, plates) => {
-  expect(
-    calculatePlateLoad(targetWeight, buildEquipment({ collarWeight: 2.5 }))
-  ).toMatchObject({ achieved, perSide: groupPlates(plates) });
-});
+])(
+  'with 2.5 kg collars, target %d loads %d',
+  (targetWeight, achieved, plates) => {
+    expect(
+      calculatePlateLoad(targetWeight, buildEquipment({ collarWeight: 2.5 }))
+    ).toMatchObject({ achieved, perSide: groupPlates(plates) });
+  }
+);
 
 test.each([
   ['kg', 25, 1420, 1400],

@@ -15,7 +15,12 @@ test.each([
   [[25, 5], [25, 5], [], []],
   [[25], [25, 25, 10], [], [25, 10]],
   [[25, 5, 2.5], [25, 15], [2.5, 5], [15]],
-  [[20, 5], [25, 5], [5, 20], [25, 5]],
+  [
+    [20, 5],
+    [25, 5],
+    [5, 20],
+    [25, 5]
+  ],
   [[25, 5], [25, 25, 5], [5], [25, 5]],
   [[20, 20], [20, 15, 10], [20], [15, 10]]
 ])('from %j to %j takes off %j and puts on %j', (from, to, takeOff, putOn) => {
@@ -38,11 +43,14 @@ test.each([
   [10, 1, [25, 10, 5]],
   [25, 1, [25, 25, 5]],
   [25, -1, [5]]
-])('changing the %d plates of [25,5] by %d gives %j', (plate, delta, expected) => {
-  expect(changePlateCount(groupPlates([25, 5]), plate, delta)).toEqual(
-    groupPlates(expected)
-  );
-});
+])(
+  'changing the %d plates of [25,5] by %d gives %j',
+  (plate, delta, expected) => {
+    expect(changePlateCount(groupPlates([25, 5]), plate, delta)).toEqual(
+      groupPlates(expected)
+    );
+  }
+);
 
 test('a stack is limited to the plates owned', () => {
   const inventory = buildInventory('kg', { 25: 1, 5: 'unlimited' });

@@ -47,7 +47,8 @@ function enumerateRamps(schemePlan, workingWeight, loads) {
     return (
       hundredths === schemeRamp[index].hundredths ||
       (set !== undefined &&
-        Math.abs(100 * hundredths - set.percent * workingWeight) <= 7.5 * workingWeight &&
+        Math.abs(100 * hundredths - set.percent * workingWeight) <=
+          7.5 * workingWeight &&
         100 * hundredths <= 90 * workingWeight)
     );
   }

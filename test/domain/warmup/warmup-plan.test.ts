@@ -22,7 +22,9 @@ test.each([
 ])('%d sets have the percentages and reps %j', (setCount, expected) => {
   const { sets } = buildPlan({ setCount });
 
-  expect(sets.map(({ percent, reps }) => `${percent}/${reps}`)).toEqual(expected);
+  expect(sets.map(({ percent, reps }) => `${percent}/${reps}`)).toEqual(
+    expected
+  );
 });
 
 test.each([
@@ -35,15 +37,18 @@ test.each([
   [225, 'lb', 45, [90, 110, 135, 170, 190]],
   [350, 'lb', 45, [140, 190, 245, 295]],
   [65, 'lb', 45, [45, 45, 50]]
-])('%d %s with bar %d ramps through %j', (workingWeight, unit, barWeight, expected) => {
-  const plan = buildPlan({
-    workingWeight,
-    setCount: expected.length,
-    equipment: buildEquipment({ unit, barWeight })
-  });
+])(
+  '%d %s with bar %d ramps through %j',
+  (workingWeight, unit, barWeight, expected) => {
+    const plan = buildPlan({
+      workingWeight,
+      setCount: expected.length,
+      equipment: buildEquipment({ unit, barWeight })
+    });
 
-  expect(getWarmupWeights(plan)).toEqual(expected);
-});
+    expect(getWarmupWeights(plan)).toEqual(expected);
+  }
+);
 
 describe.each([false, true])('with fewerPlateChanges %s', fewerPlateChanges => {
   test('a working weight below the bar has no warm-up sets', () => {
@@ -56,7 +61,11 @@ describe.each([false, true])('with fewerPlateChanges %s', fewerPlateChanges => {
   test('a working weight above all plates ramps to the heaviest load', () => {
     const equipment = buildEquipment({ pairCounts: { 10: 4 } });
 
-    const plan = buildPlan({ workingWeight: 300, fewerPlateChanges, equipment });
+    const plan = buildPlan({
+      workingWeight: 300,
+      fewerPlateChanges,
+      equipment
+    });
 
     expect(getWarmupWeights(plan)).toEqual([40, 60, 80]);
     expect(plan.workingLoad.achieved).toBe(100);

@@ -3,7 +3,11 @@ import { serializeStoredFile } from '@/storage/stored-file';
 import { pressButton } from '../../support/actions';
 import { buildEntry, buildState } from '../../support/factories';
 import { buildCsv, HEADER } from './import-helpers';
-import { doubleTapButton, renderPreview, renderSettings } from './screen-helpers';
+import {
+  doubleTapButton,
+  renderPreview,
+  renderSettings
+} from './screen-helpers';
 
 const squat = buildEntry();
 const bench = buildEntry({ exercise: 'Bench' });

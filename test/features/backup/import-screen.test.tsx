@@ -189,4 +189,3 @@ test('leaving the screen during a long import changes nothing', async () => {
   expect((await readStoredFile()).entries).toEqual([squat]);
   expect(screen.getByText('Save backup')).toBeVisible();
 });
-

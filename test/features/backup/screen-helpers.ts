@@ -25,4 +25,3 @@ export async function doubleTapButton(name) {
     fireEvent.press(button);
   });
 }
-

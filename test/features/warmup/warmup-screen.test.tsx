@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { openTab, pressButton, selectOption } from '../../support/actions';
+import { pressBackButton, testOnAndroid } from '../../support/back-button';
 import { buildInventory } from '../../support/equipment';
 import {
   enterWorkingWeight,
@@ -162,15 +163,13 @@ describe('sheet', () => {
     expect(screen.queryByLabelText('Bottom Sheet')).toBeNull();
   });
 
-  test('the back button closes it and goes no further', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  testOnAndroid('the back button closes it and stays on the tab', async () => {
     await planRamp('100');
     await pressButton(/^Set 1/);
-    const [, handleBackPress] = addListener.mock.lastCall;
 
-    const isHandled = await act(async () => handleBackPress());
+    await pressBackButton();
 
-    expect(isHandled).toBe(true);
     expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Warm-up' })).toBeVisible();
   });
 });

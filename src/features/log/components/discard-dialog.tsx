@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Dialog } from '@/components/ui/dialog';
-import type { useDiscardGuard } from '@/features/log/hooks/use-discard-guard';
+import type { DiscardGuard } from '@/features/log/hooks/use-discard-guard';
 import { useLocale } from '@/i18n/locale';
 
 interface DiscardDialogProps {
-  guard: ReturnType<typeof useDiscardGuard>;
+  guard: DiscardGuard;
   /** Names what is not saved. */
   message: string;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { PressableRow } from '@/components/ui/pressable-row';
 import { SplitRow } from '@/components/ui/split-row';
@@ -20,85 +20,98 @@ interface EntryRowProps {
   isNameShown: boolean;
 }
 
+interface EntryTexts {
+  /** Null hides the name. */
+  name: string | null;
+  set: string;
+  estimate: string;
+  time: string;
+}
+
+function useEntryTexts(entry: LogEntry, isNameShown: boolean): EntryTexts {
+  const locale = useLocale();
+  const unit = useSetting('unit');
+
+  return {
+    name: isNameShown ? locale.formatExerciseName(entry.exercise) : null,
+    set: formatSet(locale.formatLoggedWeight(entry.weightKg, unit), entry.reps),
+    estimate: locale.messages.log.estimate(
+      locale.formatEstimate(entry.e1rmKg, unit)
+    ),
+    time: locale.formatTime(new Date(entry.createdAt))
+  };
+}
+
+interface EntryLinesProps {
+  texts: EntryTexts;
+  isRecord: boolean;
+}
+
+function EntryLines({ texts, isRecord }: EntryLinesProps): ReactNode {
+  const { log } = useLocale().messages;
+  const hasName = texts.name !== null;
+  const estimate = (
+    <Text variant="caption" color="mutedText" isTabular style={styles.trailing}>
+      {texts.estimate}
+    </Text>
+  );
+
+  return (
+    <View style={styles.lines}>
+      <SplitRow style={styles.line}>
+        {hasName && <Text>{texts.name}</Text>}
+        <Text variant="strong" isTabular style={hasName && styles.trailing}>
+          {texts.set}
+        </Text>
+        {!hasName && estimate}
+      </SplitRow>
+      <SplitRow style={[styles.line, styles.detailLine]}>
+        <Text variant="caption" color="mutedText" isTabular>
+          {texts.time}
+        </Text>
+        {isRecord && <Badge label={log.recordMark} tone="success" />}
+        {hasName && estimate}
+      </SplitRow>
+    </View>
+  );
+}
+
 export function EntryRow({
   entry,
   isRecord,
   isNameShown
 }: EntryRowProps): ReactNode {
-  const {
-    messages,
-    formatEstimate,
-    formatExerciseName,
-    formatLoggedWeight,
-    formatTime
-  } = useLocale();
+  const { common, log } = useLocale().messages;
   const navigation = useStackNavigation();
   const deleteEntry = useDeleteEntry();
-  const unit = useSetting('unit');
-
-  const name = formatExerciseName(entry.exercise);
-  const setText = formatSet(
-    formatLoggedWeight(entry.weightKg, unit),
-    entry.reps
-  );
-  const estimateText = messages.log.estimate(
-    formatEstimate(entry.e1rmKg, unit)
-  );
-  const timeText = formatTime(new Date(entry.createdAt));
-  const description = [
-    isNameShown && name,
-    setText,
-    estimateText,
-    timeText,
-    isRecord && messages.log.record
-  ]
+  const texts = useEntryTexts(entry, isNameShown);
+  const description = [...Object.values(texts), isRecord && log.record]
     .filter(Boolean)
     .join(', ');
-  const estimate = (
-    <Text variant="caption" color="mutedText" isTabular style={styles.trailing}>
-      {estimateText}
-    </Text>
-  );
+
+  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+    if (event.nativeEvent.actionName === 'delete') {
+      deleteEntry(entry.id);
+    }
+  }
 
   return (
     <SwipeToDelete entryId={entry.id} onDelete={deleteEntry}>
-      <PressableRow
-        hasChevron={false}
-        aria-label={description}
-        accessibilityHint={messages.log.editHint}
-        accessibilityActions={[
-          { name: 'delete', label: messages.common.delete }
-        ]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') {
-            deleteEntry(entry.id);
+      {isSwiping => (
+        <PressableRow
+          hasChevron={false}
+          disabled={isSwiping}
+          aria-label={description}
+          accessibilityHint={log.editHint}
+          accessibilityActions={[{ name: 'delete', label: common.delete }]}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() =>
+            navigation.navigate('EditEntry', { entryId: entry.id })
           }
-        }}
-        onPress={() => navigation.navigate('EditEntry', { entryId: entry.id })}
-      >
-        <View style={styles.lines}>
-          <SplitRow style={styles.line}>
-            {isNameShown && <Text>{name}</Text>}
-            <Text
-              variant="strong"
-              isTabular
-              style={isNameShown && styles.trailing}
-            >
-              {setText}
-            </Text>
-            {!isNameShown && estimate}
-          </SplitRow>
-          <SplitRow style={[styles.line, styles.detailLine]}>
-            <Text variant="caption" color="mutedText" isTabular>
-              {timeText}
-            </Text>
-            {isRecord && (
-              <Badge label={messages.log.recordMark} tone="success" />
-            )}
-            {isNameShown && estimate}
-          </SplitRow>
-        </View>
-      </PressableRow>
+        >
+          <EntryLines texts={texts} isRecord={isRecord} />
+        </PressableRow>
+      )}
     </SwipeToDelete>
   );
 }

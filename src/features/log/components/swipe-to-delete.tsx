@@ -23,7 +23,7 @@ const FLICK_PROJECTION_SECONDS = 0.06;
 interface SwipeToDeleteProps {
   entryId: string;
   onDelete: (entryId: string) => void;
-  children: ReactNode;
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -78,7 +78,7 @@ export function SwipeToDelete({
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={[styles.row, slideStyle]}>
-          {children}
+          {children(isSwiping)}
         </Animated.View>
       </GestureDetector>
     </View>

@@ -5,7 +5,7 @@ import {
 import { useRef, useState } from 'react';
 import { useStackNavigation } from '@/lib/routes';
 
-interface DiscardGuard {
+export interface DiscardGuard {
   /** True while a back action waits for `confirmDiscard` or `cancelDiscard`. */
   isConfirming: boolean;
   confirmDiscard: () => void;

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ControlRow } from '@/components/ui/control-row';
-import { Dialog } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { LiftSet, LogEntry } from '@/domain/log-entry';
 import { estimateOneRepMax } from '@/domain/one-rep-max';
+import { DiscardDialog } from '@/features/log/components/discard-dialog';
 import { EntryTimeFields } from '@/features/log/components/entry-time-fields';
 import { SetFields } from '@/features/log/components/set-fields';
 import { useDeleteEntry } from '@/features/log/hooks/use-delete-entry';
@@ -91,19 +91,7 @@ function EntryForm({ entry }: { entry: LogEntry }): ReactNode {
         label={common.delete}
         onPress={deleteAndClose}
       />
-      {guard.isConfirming && (
-        <Dialog
-          title={log.discardTitle}
-          message={log.discardMessage}
-          action={{
-            label: log.discard,
-            variant: 'danger',
-            onPress: guard.confirmDiscard
-          }}
-          closeLabel={log.keepEditing}
-          onClose={guard.cancelDiscard}
-        />
-      )}
+      <DiscardDialog guard={guard} message={log.discardMessage} />
     </Screen>
   );
 }

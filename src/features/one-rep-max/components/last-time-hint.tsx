@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { isUnnamedExercise } from '@/domain/exercise-name';
 import { findExercise } from '@/domain/exercises';
 import { getPreviousDayEntries, groupByWeight } from '@/domain/training-days';
+import { formatSet } from '@/features/log/format-set';
 import { useLocale } from '@/i18n/locale';
 import { useStackNavigation } from '@/lib/routes';
 import { useToday } from '@/lib/use-today';
@@ -31,9 +32,8 @@ export function LastTimeHint({
   }
 
   const setsText = groupByWeight(entries)
-    .map(
-      ({ weightKg, repCounts }) =>
-        `${formatLoggedWeight(weightKg, unit)} ×\u00a0${repCounts.join(', ')}`
+    .map(({ weightKg, repCounts }) =>
+      formatSet(formatLoggedWeight(weightKg, unit), ...repCounts)
     )
     .join(' · ');
 
