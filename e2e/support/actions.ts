@@ -64,3 +64,10 @@ export async function swipeRow(row: Locator, distance: number): Promise<void> {
   await mouse.move(startX - distance, centerY, { steps: 10 });
   await mouse.up();
 }
+
+export async function goBack(page: Page): Promise<void> {
+  await page
+    .getByLabel(/ back$/)
+    .filter({ visible: true })
+    .click();
+}
