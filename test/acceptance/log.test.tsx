@@ -3,9 +3,10 @@ import {
   getEntryRowLabels,
   openTab,
   pressButton,
+  renderTab,
   saveSet,
-  selectOption,
-  swipeEntry
+  swipeEntry,
+  switchUnit
 } from '../support/actions';
 import { buildEntry } from '../support/factories';
 import { renderApp } from '../support/render-app';
@@ -45,8 +46,7 @@ test('the stats cover the saved sets', async () => {
 });
 
 test('a swipe deletes the entry and updates the stats', async () => {
-  await renderApp({ entries: [squat, bench] });
-  await openTab('Log');
+  await renderTab('Log', { entries: [squat, bench] });
 
   await swipeEntry(squat);
 
@@ -57,8 +57,9 @@ test('a swipe deletes the entry and updates the stats', async () => {
 });
 
 test('Undo restores a deleted entry with its id and time', async () => {
-  const { readStoredFile } = await renderApp({ entries: [squat, bench] });
-  await openTab('Log');
+  const { readStoredFile } = await renderTab('Log', {
+    entries: [squat, bench]
+  });
   await swipeEntry(squat);
 
   await pressButton('Undo');
@@ -70,9 +71,7 @@ test('Undo restores a deleted entry with its id and time', async () => {
 test('the log shows 100 kg as 220.5 lb', async () => {
   await renderApp({ entries: [squat] });
 
-  await openTab('Settings');
-  await selectOption('lb');
-  await openTab('Log');
+  await switchUnit('lb', 'Log');
 
   expect(screen.getByText('220.5 lb × 5')).toBeVisible();
 });
@@ -80,10 +79,8 @@ test('the log shows 100 kg as 220.5 lb', async () => {
 test('switching the unit and back leaves the entries unchanged', async () => {
   const { readStoredFile } = await renderApp({ entries: [squat] });
 
-  await openTab('Settings');
-  await selectOption('lb');
-  await selectOption('kg');
-  await openTab('Log');
+  await switchUnit('lb', 'Log');
+  await switchUnit('kg', 'Log');
 
   expect(screen.getByText('100 kg × 5')).toBeVisible();
   expect((await readStoredFile()).entries).toEqual([squat]);

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { DARK_COLORS } from '@/theme/colors';
-import { openTab, selectOption } from '../support/actions';
-import { renderApp } from '../support/render-app';
+import { openTab, renderTab, selectOption } from '../support/actions';
 
 test('the language and the theme persist across a restart', async () => {
-  const { restartApp } = await renderApp();
-  await openTab('Settings');
+  const { restartApp } = await renderTab('Settings');
   await selectOption('Dark');
   await selectOption('Українська');
 

@@ -5,7 +5,7 @@ import {
   findHeaviestByReps,
   listDailyBests
 } from '@/domain/progress';
-import { buildEntry } from '../support/factories';
+import { buildDailySingles, buildEntry } from '../support/factories';
 
 function buildDays(dates) {
   return listDailyBests(
@@ -79,13 +79,7 @@ describe('calculateChange', () => {
   ])(
     'estimates of %j kg change, in %s, by %s',
     (estimatesKg, unit, expectedChange) => {
-      const log = estimatesKg.map((weightKg, index) =>
-        buildEntry({
-          weightKg,
-          reps: 1,
-          createdAt: `2026-06-0${index + 1}T10:00`
-        })
-      );
+      const log = buildDailySingles(estimatesKg);
 
       expect(calculateChange(listDailyBests(log), unit)).toBe(expectedChange);
     }

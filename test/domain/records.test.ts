@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { sortEntries } from '@/domain/log-order';
 import { findRecordIds, isNewRecord } from '@/domain/records';
 import { convertWeight } from '@/domain/units';
+import { repsArbitrary } from '../support/arbitraries';
 import { buildEntry } from '../support/factories';
 
 const firstSquat = buildEntry({
@@ -63,7 +64,7 @@ const entryArbitrary = fc
   .record({
     exercise: fc.constantFrom('Squat', 'Жим', 'жим', 'Unnamed lift'),
     weightKg: fc.integer({ min: 36, max: 46 }).map(step => step * 2.5),
-    reps: fc.integer({ min: 1, max: 12 }),
+    reps: repsArbitrary,
     createdAt: fc
       .tuple(
         fc.integer({ min: 27, max: 31 }),

@@ -3,6 +3,10 @@ import { parseStoredFile, serializeStoredFile } from '@/storage/stored-file';
 import versionOneFile from '../fixtures/stored-file-v1.json';
 import { stateArbitrary } from '../support/arbitraries';
 import { buildEntry, buildSettings } from '../support/factories';
+import {
+  applyMutation,
+  createMutationArbitrary
+} from '../support/text-mutation';
 
 const defaults = buildSettings();
 
@@ -145,19 +149,12 @@ describe('entries', () => {
 describe('fuzzing', () => {
   const validText = JSON.stringify(versionOneFile);
 
-  const mutatedText = fc
-    .tuple(
-      fc.nat(validText.length),
-      fc.nat(3),
-      fc.string({
-        unit: fc.constantFrom(...'0123456789-.e",:{}[] '),
-        maxLength: 3
-      })
-    )
-    .map(
-      ([index, deleteCount, text]) =>
-        validText.slice(0, index) + text + validText.slice(index + deleteCount)
-    );
+  const mutatedText = createMutationArbitrary(
+    fc.string({
+      unit: fc.constantFrom(...'0123456789-.e",:{}[] '),
+      maxLength: 3
+    })
+  ).map(mutation => applyMutation(validText, mutation));
 
   const textWithReplacedField = fc
     .tuple(fc.constantFrom(...Object.keys(buildEntry())), fc.jsonValue())

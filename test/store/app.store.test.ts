@@ -5,16 +5,17 @@ import { createAppStore } from '@/store/app.store';
 import { loadInitialState } from '@/store/load-initial-state';
 import {
   createDecimalArbitrary,
+  repsArbitrary,
   settingsArbitrary
 } from '../support/arbitraries';
 import { buildEntry, buildSettings } from '../support/factories';
 import { createFakeDirectory } from '../support/fake-directory';
-import { createReferenceModel } from './reference-model';
+import { createReferenceModel } from '../support/reference-model';
 
 const setFields = {
   exercise: fc.constantFrom('Squat', 'Жим'),
   weightKg: createDecimalArbitrary(0.01, 1000),
-  reps: fc.integer({ min: 1, max: 12 })
+  reps: repsArbitrary
 };
 
 // Few distinct timestamps, so that many entries are tied.

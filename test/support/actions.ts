@@ -5,7 +5,7 @@ import {
   getByGestureTestId
 } from 'react-native-gesture-handler/jest-utils';
 import { Platform } from 'react-native';
-import { advanceTime } from './render-app';
+import { advanceTime, renderApp } from './render-app';
 
 async function pressElement(element) {
   fireEvent.press(element);
@@ -16,8 +16,25 @@ export async function pressButton(name) {
   await pressElement(screen.getByRole('button', { name }));
 }
 
+/** Both taps arrive before the next render. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function selectOption(name) {
   await pressElement(screen.getByRole('radio', { name }));
+}
+
+export async function toggleSwitch(name) {
+  await pressElement(screen.getByRole('switch', { name }));
+}
+
+export function performAccessibilityAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 export async function openTab(name) {
@@ -27,6 +44,21 @@ export async function openTab(name) {
       .getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name })
       .at(-1)
   );
+}
+
+/** Launches the app with the `options` of `renderApp`, and opens a tab. */
+export async function renderTab(name, options) {
+  const app = await renderApp(options);
+  await openTab(name);
+
+  return app;
+}
+
+/** Selects `unit` in Settings, then opens the tab `nextTabName`. */
+export async function switchUnit(unit, nextTabName) {
+  await openTab('Settings');
+  await selectOption(unit);
+  await openTab(nextTabName);
 }
 
 export function fillField(label, text) {
@@ -66,12 +98,21 @@ export async function swipeEntry(
   await advanceTime(200);
 }
 
+/** Returns the accessibility label of `row`, with non-breaking spaces replaced by spaces. */
+export function getRowLabel(row) {
+  return row.props.accessibilityLabel.replaceAll('\u00a0', ' ');
+}
+
+export function extractExerciseName(rowLabel) {
+  return rowLabel.split(',')[0];
+}
+
 /** Returns what a screen reader says for each mounted list row with `hint`, from the top. */
 export function getListRowLabels(hint) {
   return screen
     .queryAllByHintText(hint)
     .sort((first, second) => getListIndex(first) - getListIndex(second))
-    .map(row => row.props.accessibilityLabel.replaceAll('\u00a0', ' '));
+    .map(getRowLabel);
 }
 
 export function getEntryRowLabels() {

@@ -13,6 +13,9 @@ export function createDecimalArbitrary(minimum, maximum) {
 }
 
 export const unitArbitrary = fc.constantFrom('kg', 'lb');
+export const languageArbitrary = fc.constantFrom('en', 'uk');
+export const repsArbitrary = fc.integer({ min: 1, max: 12 });
+export const warmupSetCountArbitrary = fc.constantFrom(3, 4, 5);
 
 /** A weight as a lifter can type it, with its unit. */
 export const typedWeightArbitrary = unitArbitrary.chain(unit =>
@@ -35,10 +38,10 @@ function createInventoryArbitrary(unit) {
 export const settingsArbitrary = fc.record({
   unit: unitArbitrary,
   theme: fc.constantFrom('system', 'light', 'dark'),
-  language: fc.constantFrom('en', 'uk'),
+  language: languageArbitrary,
   barKg: createDecimalArbitrary(0, 100),
   barLb: createDecimalArbitrary(0, 220),
-  warmupSets: fc.constantFrom(3, 4, 5),
+  warmupSets: warmupSetCountArbitrary,
   inventoryKg: createInventoryArbitrary('kg'),
   inventoryLb: createInventoryArbitrary('lb'),
   collarKg: createDecimalArbitrary(0, 10),
@@ -72,7 +75,7 @@ const entryArbitrary = fc
     weightKg: typedWeightArbitrary.map(({ weight, unit }) =>
       convertWeight(weight, unit, 'kg')
     ),
-    reps: fc.integer({ min: 1, max: 12 }),
+    reps: repsArbitrary,
     createdAt: timestampArbitrary
   })
   .map(createLogEntry);

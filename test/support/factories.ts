@@ -3,7 +3,12 @@ import { createDefaultSettings } from '@/domain/settings';
 
 let entryCount = 0;
 
-/** `createdAt` is any ISO 8601 text; without an offset it is local time. */
+/** `time` is any argument of `Date`; ISO 8601 text without an offset is local time. */
+export function createTimestamp(time) {
+  return new Date(time).toISOString();
+}
+
+/** `createdAt` is converted by `createTimestamp`. */
 export function buildEntry({ createdAt = '2026-06-15T10:00', ...fields } = {}) {
   entryCount += 1;
 
@@ -12,9 +17,21 @@ export function buildEntry({ createdAt = '2026-06-15T10:00', ...fields } = {}) {
     exercise: 'Squat',
     weightKg: 100,
     reps: 5,
-    createdAt: new Date(createdAt).toISOString(),
+    createdAt: createTimestamp(createdAt),
     ...fields
   });
+}
+
+/** Builds an entry of one rep, whose estimate equals `weightKg`. */
+export function buildSingle(createdAt, weightKg) {
+  return buildEntry({ createdAt, weightKg, reps: 1 });
+}
+
+/** Builds one single for each of `weightsKg`, on consecutive days from 2026-06-01. */
+export function buildDailySingles(weightsKg) {
+  return weightsKg.map((weightKg, index) =>
+    buildSingle(new Date(2026, 5, 1 + index, 10), weightKg)
+  );
 }
 
 export function buildSettings(overrides = {}) {

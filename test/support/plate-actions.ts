@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, openTab } from './actions';
-import { advanceTime } from './render-app';
+import { screen } from '@testing-library/react-native';
+import { fillField, getRowLabel, openTab } from './actions';
 
 export async function enterTargetWeight(text) {
   await openTab('Plates');
@@ -16,10 +15,5 @@ export async function enterWorkingWeight(text) {
 export function getLoadRowLabels() {
   return screen
     .getAllByHintText('Shows the plates for this load')
-    .map(row => row.props.accessibilityLabel.replaceAll('\u00a0', ' '));
-}
-
-export async function toggleSwitch(name) {
-  fireEvent.press(screen.getByRole('switch', { name }));
-  await advanceTime(0);
+    .map(getRowLabel);
 }

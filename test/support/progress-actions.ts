@@ -5,15 +5,20 @@ import {
   pressButton,
   selectOption
 } from './actions';
+import { renderApp } from './render-app';
 
 export async function openExerciseList() {
   await openTab('Log');
   await selectOption('Exercises');
 }
 
-export async function openProgress(exerciseName) {
+/** Launches the app with the `options` of `renderApp`, and opens an exercise. */
+export async function renderProgress(exerciseName, options) {
+  const app = await renderApp(options);
   await openExerciseList();
   await pressButton(new RegExp(`^${exerciseName}, best`));
+
+  return app;
 }
 
 export function getExerciseRowLabels() {

@@ -1,8 +1,12 @@
 import * as fc from 'fast-check';
 import { unparse } from 'papaparse';
 import { parseStoredFile, serializeStoredFile } from '@/storage/stored-file';
+import { HEADER, planText } from '../../support/backup-files';
 import { buildState } from '../../support/factories';
-import { HEADER, planText } from './import-helpers';
+import {
+  applyMutation,
+  createMutationArbitrary
+} from '../../support/text-mutation';
 
 const OPTIONS = { unit: 'lb', dateOrder: 'monthFirst' };
 const COLUMN_NAMES = [...HEADER.split(','), 'Chalkset Timestamp'];
@@ -36,17 +40,9 @@ function serializeRows(rows) {
   return unparse([COLUMN_NAMES, ...rows]);
 }
 
-const mutationArbitrary = fc.record({
-  offset: fc.nat(),
-  deleteCount: fc.nat(3),
-  insertedText: fc.constantFrom('', '"', ',', ';', '\n', '\r', '9', '\ud83d')
-});
-
-function applyMutation(text, { offset, deleteCount, insertedText }) {
-  const index = offset % text.length;
-
-  return text.slice(0, index) + insertedText + text.slice(index + deleteCount);
-}
+const mutationArbitrary = createMutationArbitrary(
+  fc.constantFrom('', '"', ',', ';', '\n', '\r', '9', '\ud83d')
+);
 
 const mutatedTextArbitrary = fc
   .tuple(rowsArbitrary, fc.array(mutationArbitrary, { maxLength: 3 }))

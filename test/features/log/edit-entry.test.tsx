@@ -2,12 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   enterSet,
   getEntryRowLabels,
-  openTab,
-  pressButton
+  pressButton,
+  renderTab
 } from '../../support/actions';
 import { pressBackButton, testOnAndroid } from '../../support/back-button';
 import { buildEntry } from '../../support/factories';
-import { renderApp } from '../../support/render-app';
 
 const bench = buildEntry({
   exercise: 'Bench',
@@ -23,8 +22,7 @@ const squat = buildEntry({
 });
 
 async function openSquatEditor(settings) {
-  const app = await renderApp({ settings, entries: [bench, squat] });
-  await openTab('Log');
+  const app = await renderTab('Log', { settings, entries: [bench, squat] });
   await pressButton(/^Squat, /);
 
   return app;

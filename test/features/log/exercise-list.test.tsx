@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  extractExerciseName,
   fillField,
   openTab,
   pressButton,
+  renderTab,
   saveSet,
   selectOption
 } from '../../support/actions';
@@ -46,7 +48,7 @@ function searchFor(query) {
 }
 
 function getListedNames() {
-  return getExerciseRowLabels().map(label => label.split(',')[0]);
+  return getExerciseRowLabels().map(extractExerciseName);
 }
 
 test('the Log tab opens on History', async () => {
@@ -105,8 +107,7 @@ test('search finds the last of 189 exercises', async () => {
 });
 
 test('search finds "Unnamed lift" by its translated name', async () => {
-  await renderApp({ entries, settings: { language: 'uk' } });
-  await openTab('Журнал');
+  await renderTab('Журнал', { entries, settings: { language: 'uk' } });
   await selectOption('Вправи');
 
   fillField('Пошук', 'без назви');

@@ -1,14 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { generateSampleLog } from '../../../dev/sample-log';
 import {
+  extractExerciseName,
   getEntryRowLabels,
   openTab,
+  performAccessibilityAction,
   pressButton,
+  renderTab,
   swipeEntry
 } from '../../support/actions';
 import { buildEntry } from '../../support/factories';
-import { advanceTime, renderApp, setAppState } from '../../support/render-app';
+import { advanceTime, setAppState } from '../../support/render-app';
 
 // One timestamp, as in an imported workout.
 const entries = ['Squat', 'Bench', 'Row'].map(exercise =>
@@ -16,26 +19,19 @@ const entries = ['Squat', 'Bench', 'Row'].map(exercise =>
 );
 const [squat, bench] = entries;
 
-async function openLog(logEntries) {
-  const app = await renderApp({ entries: logEntries });
-  await openTab('Log');
-
-  return app;
-}
-
 function getRowNames() {
-  return getEntryRowLabels().map(label => label.split(',')[0]);
+  return getEntryRowLabels().map(extractExerciseName);
 }
 
 describe('an empty log', () => {
   test('shows a dash for each stat', async () => {
-    await openLog([]);
+    await renderTab('Log', { entries: [] });
 
     expect(screen.getAllByText('—')).toHaveLength(3);
   });
 
   test('has a button that opens the 1RM tab', async () => {
-    await openLog([]);
+    await renderTab('Log', { entries: [] });
 
     await pressButton('Log a set');
 
@@ -46,7 +42,7 @@ describe('an empty log', () => {
 describe('day headers', () => {
   test('"Today" becomes "Yesterday" at midnight', async () => {
     jest.setSystemTime(new Date('2026-06-15T23:59:59'));
-    await openLog(entries);
+    await renderTab('Log', { entries });
 
     await advanceTime(1000);
 
@@ -54,7 +50,7 @@ describe('day headers', () => {
   });
 
   test('"Today" becomes "Yesterday" when the app resumes the next morning', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
     expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
 
     jest.setSystemTime(new Date('2026-06-16T07:00'));
@@ -65,11 +61,11 @@ describe('day headers', () => {
 });
 
 test('the count of mounted rows does not depend on the size of the log', async () => {
-  await openLog(generateSampleLog(100));
+  await renderTab('Log', { entries: generateSampleLog(100) });
   const smallLogRowCount = getEntryRowLabels().length;
   screen.unmount();
 
-  await openLog(generateSampleLog(10_000));
+  await renderTab('Log', { entries: generateSampleLog(10_000) });
 
   expect(getEntryRowLabels()).toHaveLength(smallLogRowCount);
 });
@@ -79,7 +75,7 @@ describe('deleting', () => {
     ['short', { translationX: -60 }],
     ['cancelled', { finalState: State.CANCELLED }]
   ])('a %s swipe deletes nothing', async (_title, swipe) => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
 
     await swipeEntry(bench, swipe);
 
@@ -87,19 +83,18 @@ describe('deleting', () => {
   });
 
   test('a screen reader has a delete action', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
 
-    fireEvent(
+    performAccessibilityAction(
       screen.getByRole('button', { name: /^Bench/ }),
-      'accessibilityAction',
-      { nativeEvent: { actionName: 'delete' } }
+      'delete'
     );
 
     expect(getRowNames()).toEqual(['Row', 'Squat']);
   });
 
   test('plays a haptic', async () => {
-    const { device } = await openLog(entries);
+    const { device } = await renderTab('Log', { entries });
 
     await swipeEntry(bench);
 
@@ -107,7 +102,7 @@ describe('deleting', () => {
   });
 
   test('a late layout event from a deleted row does not throw', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
     const [lastCell] = screen.UNSAFE_root.findAll(
       ({ props }) => props.index === entries.length && props.onLayout
     );
@@ -123,7 +118,7 @@ describe('deleting', () => {
 
 describe('Undo', () => {
   test('restores several deletions in their order', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
     await swipeEntry(bench);
     await swipeEntry(squat);
     expect(screen.getByText('2 sets deleted')).toBeVisible();
@@ -134,7 +129,7 @@ describe('Undo', () => {
   });
 
   test('is offered for 5 s after the last deletion', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
     await swipeEntry(bench);
     await advanceTime(4000);
 
@@ -147,7 +142,7 @@ describe('Undo', () => {
   });
 
   test('stays available after a save', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
     await swipeEntry(bench);
 
     await openTab('1RM');
@@ -157,7 +152,7 @@ describe('Undo', () => {
   });
 
   test('is withdrawn by "Delete all"', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
     await swipeEntry(bench);
 
     await openTab('Settings');

@@ -2,21 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 import {
   enterSet,
   getEntryRowLabels,
-  openTab,
   pressButton,
+  renderTab,
   saveSet,
   swipeEntry
 } from '../../support/actions';
-import { buildEntry } from '../../support/factories';
-import { getChart, openProgress } from '../../support/progress-actions';
+import { buildDailySingles } from '../../support/factories';
+import { getChart, renderProgress } from '../../support/progress-actions';
 import { renderApp } from '../../support/render-app';
-
-/** Builds one single on each day from June 1. */
-function buildSingles(weightsKg) {
-  return weightsKg.map((weightKg, index) =>
-    buildEntry({ weightKg, reps: 1, createdAt: `2026-06-0${index + 1}T10:00` })
-  );
-}
 
 /** Returns the weight of each row that is marked as a record, from the top. */
 function getRecordWeights() {
@@ -31,13 +24,8 @@ async function editWeight(oldWeight, newWeight) {
   await pressButton('Save');
 }
 
-async function openLog(entries) {
-  await renderApp({ entries });
-  await openTab('Log');
-}
-
 test('only the row of a record shows the mark', async () => {
-  await openLog(buildSingles([100, 110, 105]));
+  await renderTab('Log', { entries: buildDailySingles([100, 110, 105]) });
 
   const recordRow = screen.getByRole('button', { name: /110\skg ×/ });
 
@@ -53,7 +41,7 @@ test.each([
 ])(
   'the toast tells whether %s is a record',
   async (_case, set, expectedText) => {
-    await renderApp({ entries: buildSingles([100]) });
+    await renderApp({ entries: buildDailySingles([100]) });
 
     await saveSet(set);
 
@@ -62,7 +50,7 @@ test.each([
 );
 
 test('editing an earlier set above a record removes its mark', async () => {
-  await openLog(buildSingles([100, 105, 110]));
+  await renderTab('Log', { entries: buildDailySingles([100, 105, 110]) });
 
   await editWeight('100', '107.5');
 
@@ -70,8 +58,8 @@ test('editing an earlier set above a record removes its mark', async () => {
 });
 
 test('deleting a record moves the mark to the next best set', async () => {
-  const entries = buildSingles([100, 110, 105]);
-  await openLog(entries);
+  const entries = buildDailySingles([100, 110, 105]);
+  await renderTab('Log', { entries });
 
   await swipeEntry(entries[1]);
 
@@ -79,8 +67,8 @@ test('deleting a record moves the mark to the next best set', async () => {
 });
 
 test('Undo moves the mark back', async () => {
-  const entries = buildSingles([100, 110, 105]);
-  await openLog(entries);
+  const entries = buildDailySingles([100, 110, 105]);
+  await renderTab('Log', { entries });
   await swipeEntry(entries[1]);
 
   await pressButton('Undo');
@@ -89,10 +77,10 @@ test('Undo moves the mark back', async () => {
 });
 
 describe('correcting 375 to 37.5', () => {
-  const entries = buildSingles([35, 375, 40]);
+  const entries = buildDailySingles([35, 375, 40]);
 
   test('fixes the stats', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
 
     await editWeight('375', '37.5');
 
@@ -103,7 +91,7 @@ describe('correcting 375 to 37.5', () => {
   });
 
   test('fixes the records', async () => {
-    await openLog(entries);
+    await renderTab('Log', { entries });
 
     await editWeight('375', '37.5');
 
@@ -111,8 +99,7 @@ describe('correcting 375 to 37.5', () => {
   });
 
   test('fixes the open chart', async () => {
-    await renderApp({ entries });
-    await openProgress('Squat');
+    await renderProgress('Squat', { entries });
 
     await editWeight('375', '37.5');
 
@@ -120,8 +107,7 @@ describe('correcting 375 to 37.5', () => {
   });
 
   test('fixes the heaviest weight', async () => {
-    await renderApp({ entries });
-    await openProgress('Squat');
+    await renderProgress('Squat', { entries });
 
     await editWeight('375', '37.5');
 

@@ -1,18 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import {
-  enterSet,
-  openTab,
-  pressButton,
-  selectOption
-} from '../../support/actions';
+import { enterSet, pressButton, switchUnit } from '../../support/actions';
 import { advanceTime, renderApp } from '../../support/render-app';
-
-async function switchUnit(unit) {
-  await openTab('Settings');
-  await selectOption(unit);
-  await openTab('1RM');
-}
 
 test('empty fields show dashes and no error', async () => {
   await renderApp();
@@ -64,7 +53,7 @@ test('a unit switch shows the typed weight converted', async () => {
   await renderApp();
   enterSet({ weight: '62.75' });
 
-  await switchUnit('lb');
+  await switchUnit('lb', '1RM');
 
   expect(screen.getByLabelText('Weight, lb')).toHaveDisplayValue('138.3');
 });
@@ -73,8 +62,8 @@ test('a typed weight survives a switch to pounds and back', async () => {
   await renderApp();
   enterSet({ weight: '62.75' });
 
-  await switchUnit('lb');
-  await switchUnit('kg');
+  await switchUnit('lb', '1RM');
+  await switchUnit('kg', '1RM');
 
   expect(screen.getByLabelText('Weight, kg')).toHaveDisplayValue('62.75');
 });
@@ -83,7 +72,7 @@ test('1000 kg stays valid when it is shown as 2204.6 lb', async () => {
   await renderApp();
   enterSet({ weight: '1000', reps: '1' });
 
-  await switchUnit('lb');
+  await switchUnit('lb', '1RM');
 
   expect(screen.getByRole('button', { name: 'Save to log' })).toBeEnabled();
 });

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, openTab, selectOption } from '../../support/actions';
+import {
+  fillField,
+  openTab,
+  renderTab,
+  selectOption
+} from '../../support/actions';
 import { enterTargetWeight } from '../../support/plate-actions';
 import { renderApp } from '../../support/render-app';
 
@@ -19,8 +24,9 @@ test('a standard bar changes the plates', async () => {
 });
 
 test('each unit stores its own bar', async () => {
-  const { readStoredFile } = await renderApp({ settings: { unit: 'lb' } });
-  await openTab('Settings');
+  const { readStoredFile } = await renderTab('Settings', {
+    settings: { unit: 'lb' }
+  });
 
   await selectOption('35 lb');
 
@@ -33,8 +39,7 @@ test('each unit stores its own bar', async () => {
 test.each(['Warm-up', 'Settings'])(
   '%s shows a custom bar from Plates',
   async tab => {
-    await renderApp();
-    await openTab(tab);
+    await renderTab(tab);
 
     await typeCustomBar('7,3');
     await openTab(tab);

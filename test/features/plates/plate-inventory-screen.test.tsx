@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_INVENTORY } from '@/domain/equipment';
 import {
   fillField,
-  openTab,
   pressButton,
-  selectOption
+  renderTab,
+  selectOption,
+  toggleSwitch
 } from '../../support/actions';
 import { buildInventory } from '../../support/equipment';
-import { enterTargetWeight, toggleSwitch } from '../../support/plate-actions';
-import { renderApp } from '../../support/render-app';
+import { enterTargetWeight } from '../../support/plate-actions';
 
 const homeGymSettings = {
   inventoryKg: buildInventory('kg', { 20: 2, 2.5: 1 }),
@@ -17,16 +17,14 @@ const homeGymSettings = {
 };
 
 async function openInventory(settings) {
-  const app = await renderApp({ settings });
-  await openTab('Plates');
+  const app = await renderTab('Plates', { settings });
   await pressButton(/^Your plates/);
 
   return app;
 }
 
 test('the plate set shown in Settings opens the inventory', async () => {
-  await renderApp({ settings: homeGymSettings });
-  await openTab('Settings');
+  await renderTab('Settings', { settings: homeGymSettings });
 
   await pressButton(/20 · 2\.5 kg$/);
 

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { openTab, pressButton, selectOption } from '../../support/actions';
+import {
+  pressButton,
+  renderTab,
+  selectOption,
+  switchUnit
+} from '../../support/actions';
 import { buildInventory } from '../../support/equipment';
 import { enterTargetWeight } from '../../support/plate-actions';
 import { advanceTime, renderApp } from '../../support/render-app';
-
-async function switchUnit(unit) {
-  await openTab('Settings');
-  await selectOption(unit);
-  await openTab('Plates');
-}
 
 function expectLoad(weightText) {
   expect(screen.getByLabelText(`On the bar, ${weightText}`)).toBeVisible();
@@ -60,7 +59,7 @@ describe('target weight', () => {
     await renderApp();
     await enterTargetWeight(text);
 
-    await switchUnit('lb');
+    await switchUnit('lb', 'Plates');
 
     expect(screen.getByText(badge)).toBeVisible();
   });
@@ -79,8 +78,7 @@ describe('target weight', () => {
 
 describe('reverse mode', () => {
   async function addPlates(plates, settings) {
-    await renderApp({ settings });
-    await openTab('Plates');
+    await renderTab('Plates', { settings });
     await selectOption('Add up plates');
 
     for (const plate of plates) {
@@ -134,7 +132,7 @@ describe('reverse mode', () => {
   test('a unit switch does not read kg plates as lb plates', async () => {
     await addPlates([25]);
 
-    await switchUnit('lb');
+    await switchUnit('lb', 'Plates');
 
     expectLoad('45 lb');
   });

@@ -9,9 +9,10 @@ import {
 import { createLocale } from '@/i18n/locale';
 import {
   createDecimalArbitrary,
+  languageArbitrary,
   unitArbitrary
 } from '../../support/arbitraries';
-import { buildEntry } from '../../support/factories';
+import { buildSingle } from '../../support/factories';
 
 /** `singles` holds a timestamp and a weight for each day. */
 function buildLayout(
@@ -19,7 +20,7 @@ function buildLayout(
   { unit = 'kg', language = 'en', plotWidth = 296, digitWidth = 8 } = {}
 ) {
   const log = singles.map(([createdAt, weightKg]) =>
-    buildEntry({ createdAt, weightKg, reps: 1 })
+    buildSingle(createdAt, weightKg)
   );
 
   return createChartLayout(listDailyBests(log), unit, {
@@ -129,7 +130,7 @@ describe('for any data, width and text size', () => {
       singlesArbitrary,
       fc.record({
         unit: unitArbitrary,
-        language: fc.constantFrom('en', 'uk'),
+        language: languageArbitrary,
         plotWidth: fc.integer({ min: 170, max: 520 }),
         digitWidth: fc.integer({ min: 7, max: 18 })
       })

@@ -8,17 +8,14 @@ import {
 import {
   enterSet,
   getEntryRowLabels,
+  performAccessibilityAction,
   pressButton,
   selectOption,
   swipeEntry
 } from '../../support/actions';
-import { buildEntry } from '../../support/factories';
-import { getChart, openProgress } from '../../support/progress-actions';
-import { advanceTime, renderApp } from '../../support/render-app';
-
-function buildSingle(createdAt, weightKg) {
-  return buildEntry({ createdAt, weightKg, reps: 1 });
-}
+import { buildEntry, buildSingle } from '../../support/factories';
+import { getChart, renderProgress } from '../../support/progress-actions';
+import { advanceTime } from '../../support/render-app';
 
 const squats = [
   buildSingle('2024-01-10T10:00', 80),
@@ -28,14 +25,7 @@ const squats = [
   buildSingle('2026-06-10T10:00', 112.5)
 ];
 const bench = buildEntry({ exercise: 'Bench', weightKg: 70 });
-
-async function renderSquatProgress(
-  entries = [...squats, bench],
-  settings = {}
-) {
-  await renderApp({ entries, settings });
-  await openProgress('Squat');
-}
+const entries = [...squats, bench];
 
 /** Jest has no layout engine, so the plot gets a width of 300. */
 function measureChart() {
@@ -53,7 +43,7 @@ function measureChart() {
 
 describe('the chart', () => {
   test('has a text summary of its default range', async () => {
-    await renderSquatProgress();
+    await renderProgress('Squat', { entries });
 
     expect(getChart()).toHaveAccessibleName(
       'Estimated 1RM chart, 3 training days: from 100 kg on Apr 1, 2026 to 112.5 kg on Jun 10, 2026. Change +12.5 kg, best 120 kg.'
@@ -65,7 +55,7 @@ describe('the chart', () => {
     ['1 year', '+22.5 kg'],
     ['All time', '+32.5 kg']
   ])('shows the change over %s as %s', async (range, expectedChange) => {
-    await renderSquatProgress();
+    await renderProgress('Squat', { entries });
 
     await selectOption(range);
 
@@ -73,7 +63,7 @@ describe('the chart', () => {
   });
 
   test('announces the summary of a newly selected range', async () => {
-    await renderSquatProgress();
+    await renderProgress('Squat', { entries });
 
     await selectOption('All time');
     await advanceTime(1000);
@@ -84,7 +74,10 @@ describe('the chart', () => {
   });
 
   test('uses the current unit', async () => {
-    await renderSquatProgress(squats, { unit: 'lb' });
+    await renderProgress('Squat', {
+      entries: squats,
+      settings: { unit: 'lb' }
+    });
 
     expect(getChart()).toHaveAccessibleName(
       /from 220 lb .* to 248 lb .* Change \+28 lb/
@@ -92,10 +85,12 @@ describe('the chart', () => {
   });
 
   test('puts sets at 23:56 and 00:01 on two days', async () => {
-    await renderSquatProgress([
-      buildSingle('2026-06-01T23:56', 100),
-      buildSingle('2026-06-02T00:01', 95)
-    ]);
+    await renderProgress('Squat', {
+      entries: [
+        buildSingle('2026-06-01T23:56', 100),
+        buildSingle('2026-06-02T00:01', 95)
+      ]
+    });
 
     expect(getChart()).toHaveAccessibleName(
       /2 training days: from 100 kg on Jun 1, 2026 to 95 kg on Jun 2, 2026/
@@ -103,19 +98,19 @@ describe('the chart', () => {
   });
 
   test('explains why a single day has no change', async () => {
-    await renderSquatProgress([squats[4]]);
+    await renderProgress('Squat', { entries: [squats[4]] });
 
     expect(screen.getByText(/^One training day in this period/)).toBeVisible();
   });
 
   test('opens on All time for an exercise that was last trained years ago', async () => {
-    await renderSquatProgress([squats[0]]);
+    await renderProgress('Squat', { entries: [squats[0]] });
 
     expect(screen.getByRole('radio', { name: 'All time' })).toBeChecked();
   });
 
   test('names the last training date in a range without sets', async () => {
-    await renderSquatProgress([squats[0]]);
+    await renderProgress('Squat', { entries: [squats[0]] });
 
     await selectOption('1 month');
 
@@ -123,7 +118,7 @@ describe('the chart', () => {
   });
 
   test('returns from a range without sets with "Show all time"', async () => {
-    await renderSquatProgress([squats[0]]);
+    await renderProgress('Squat', { entries: [squats[0]] });
     await selectOption('1 month');
 
     await pressButton('Show all time');
@@ -134,7 +129,7 @@ describe('the chart', () => {
   test.each(['pan', 'tap'])(
     'shows the day nearest to a %s',
     async gestureName => {
-      await renderSquatProgress();
+      await renderProgress('Squat', { entries });
       measureChart();
 
       await act(async () =>
@@ -153,11 +148,9 @@ describe('the chart', () => {
   ])(
     'answers a screen reader’s %s on the last day with %s',
     async (actionName, text) => {
-      await renderSquatProgress();
+      await renderProgress('Squat', { entries });
 
-      fireEvent(getChart(), 'accessibilityAction', {
-        nativeEvent: { actionName }
-      });
+      performAccessibilityAction(getChart(), actionName);
 
       expect(getChart()).toHaveAccessibilityValue({ text });
     }
@@ -166,7 +159,7 @@ describe('the chart', () => {
 
 describe('the history', () => {
   test('lists the sets of this exercise, without its name', async () => {
-    await renderSquatProgress([squats[0], squats[1], bench]);
+    await renderProgress('Squat', { entries: [squats[0], squats[1], bench] });
 
     expect(getEntryRowLabels()).toEqual([
       '90 kg × 1, 1RM 90 kg, 10:00, Personal record',
@@ -176,17 +169,19 @@ describe('the history', () => {
   });
 
   test('puts sets at 23:56 and 00:01 under two day headers', async () => {
-    await renderSquatProgress([
-      buildSingle('2026-06-14T23:56', 100),
-      buildSingle('2026-06-15T00:01', 95)
-    ]);
+    await renderProgress('Squat', {
+      entries: [
+        buildSingle('2026-06-14T23:56', 100),
+        buildSingle('2026-06-15T00:01', 95)
+      ]
+    });
 
     expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
     expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
   });
 
   test('becomes an empty state when its last entry is deleted', async () => {
-    await renderSquatProgress([squats[0]]);
+    await renderProgress('Squat', { entries: [squats[0]] });
 
     await swipeEntry(squats[0]);
 
@@ -196,7 +191,7 @@ describe('the history', () => {
   });
 
   test('returns when the deletion of its last entry is undone', async () => {
-    await renderSquatProgress([squats[0]]);
+    await renderProgress('Squat', { entries: [squats[0]] });
     await swipeEntry(squats[0]);
 
     await pressButton('Undo');
@@ -205,7 +200,7 @@ describe('the history', () => {
   });
 
   test('offers to go back when its last entry moves to another exercise', async () => {
-    await renderSquatProgress([squats[0]]);
+    await renderProgress('Squat', { entries: [squats[0]] });
     await pressButton(/^80\skg/);
     enterSet({ exercise: 'Bench' });
     await pressButton('Save');

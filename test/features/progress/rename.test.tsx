@@ -7,19 +7,11 @@ import {
   selectOption
 } from '../../support/actions';
 import { buildEntry } from '../../support/factories';
-import { openProgress } from '../../support/progress-actions';
-import { renderApp } from '../../support/render-app';
+import { renderProgress } from '../../support/progress-actions';
 
 const entries = ['Squat', 'Squat', 'Bench'].map(exercise =>
   buildEntry({ exercise })
 );
-
-async function renderSquatProgress() {
-  const app = await renderApp({ entries });
-  await openProgress('Squat');
-
-  return app;
-}
 
 async function enterName(name) {
   await pressButton('Rename exercise');
@@ -41,7 +33,7 @@ test.each([
 ])(
   'renaming to "%s" stores "%s" in all entries of the exercise',
   async (text, expectedName) => {
-    const app = await renderSquatProgress();
+    const app = await renderProgress('Squat', { entries });
 
     await saveName(text);
 
@@ -54,7 +46,7 @@ test.each([
 );
 
 test('renaming returns to the progress screen under the new name', async () => {
-  await renderSquatProgress();
+  await renderProgress('Squat', { entries });
 
   await saveName('Back Squat');
 
@@ -62,7 +54,7 @@ test('renaming returns to the progress screen under the new name', async () => {
 });
 
 test('renaming keeps the selected range', async () => {
-  await renderSquatProgress();
+  await renderProgress('Squat', { entries });
   await selectOption('1 year');
 
   await saveName('Back Squat');
@@ -71,7 +63,7 @@ test('renaming keeps the selected range', async () => {
 });
 
 test.each(['  ', 'Squat '])('renaming disables Save for "%s"', async text => {
-  await renderSquatProgress();
+  await renderProgress('Squat', { entries });
 
   await enterName(text);
 
@@ -79,7 +71,7 @@ test.each(['  ', 'Squat '])('renaming disables Save for "%s"', async text => {
 });
 
 test('renaming asks before merging into an existing name', async () => {
-  await renderSquatProgress();
+  await renderProgress('Squat', { entries });
 
   await saveName('bench');
 
@@ -91,7 +83,7 @@ test('renaming asks before merging into an existing name', async () => {
 });
 
 test('renaming changes nothing when the merge is canceled', async () => {
-  const app = await renderSquatProgress();
+  const app = await renderProgress('Squat', { entries });
   await saveName('bench');
 
   await pressButton('Cancel');
@@ -100,7 +92,7 @@ test('renaming changes nothing when the merge is canceled', async () => {
 });
 
 test('renaming stores merged entries in the existing spelling', async () => {
-  const app = await renderSquatProgress();
+  const app = await renderProgress('Squat', { entries });
   await saveName('bench');
 
   await pressButton('Merge');
@@ -109,7 +101,7 @@ test('renaming stores merged entries in the existing spelling', async () => {
 });
 
 test('renaming shows the sets of both exercises after a merge', async () => {
-  await renderSquatProgress();
+  await renderProgress('Squat', { entries });
   await saveName('bench');
 
   await pressButton('Merge');
@@ -118,7 +110,7 @@ test('renaming shows the sets of both exercises after a merge', async () => {
 });
 
 test('renaming asks before going back with an unsaved name', async () => {
-  await renderSquatProgress();
+  await renderProgress('Squat', { entries });
   await enterName('Back Squat');
 
   // The header's back button is a native view, so the test calls its action.
@@ -130,8 +122,9 @@ test('renaming asks before going back with an unsaved name', async () => {
 });
 
 test('renaming starts with an empty field for "Unnamed lift"', async () => {
-  await renderApp({ entries: [buildEntry({ exercise: 'Unnamed lift' })] });
-  await openProgress('Unnamed lift');
+  await renderProgress('Unnamed lift', {
+    entries: [buildEntry({ exercise: 'Unnamed lift' })]
+  });
 
   await pressButton('Rename exercise');
 

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import * as localeModule from '@/i18n/locale';
 import { LIGHT_COLORS } from '@/theme/colors';
-import { openTab, pressButton, swipeEntry } from '../../support/actions';
+import {
+  openTab,
+  pressButton,
+  renderTab,
+  swipeEntry
+} from '../../support/actions';
 import { buildEntry } from '../../support/factories';
 import { advanceTime, renderApp, setAppState } from '../../support/render-app';
 
@@ -210,8 +215,10 @@ describe('a countdown of 1 minute', () => {
 
   test('does not alert when a deletion uncovers an older, finished rest', async () => {
     const entries = [buildRecentEntry(60), buildRecentEntry(5)];
-    const { device } = await renderApp({ settings: { restSeconds }, entries });
-    await openTab('Log');
+    const { device } = await renderTab('Log', {
+      settings: { restSeconds },
+      entries
+    });
 
     await swipeEntry(entries[1]);
     await advanceTime(55_000);
@@ -238,8 +245,7 @@ describe('the setting', () => {
   });
 
   test('stores the selected duration', async () => {
-    const { readStoredFile } = await renderApp();
-    await openTab('Settings');
+    const { readStoredFile } = await renderTab('Settings');
 
     await pressButton('Increase rest duration');
     await pressButton('Increase rest duration');

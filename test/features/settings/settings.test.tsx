@@ -3,7 +3,12 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import { version } from '../../../package.json';
-import { openTab, pressButton, selectOption } from '../../support/actions';
+import {
+  openTab,
+  pressButton,
+  renderTab,
+  selectOption
+} from '../../support/actions';
 import { pressBackButton, testOnAndroid } from '../../support/back-button';
 import { buildEntry } from '../../support/factories';
 import { createFakeDevice } from '../../support/fake-device';
@@ -45,8 +50,7 @@ describe('theme', () => {
   });
 
   test('is passed to the system for the keyboard and pickers', async () => {
-    const { device } = await renderApp();
-    await openTab('Settings');
+    const { device } = await renderTab('Settings');
 
     await selectOption('Dark');
 

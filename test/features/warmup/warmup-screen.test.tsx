@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { openTab, pressButton, selectOption } from '../../support/actions';
+import {
+  openTab,
+  pressButton,
+  renderTab,
+  selectOption,
+  toggleSwitch
+} from '../../support/actions';
 import { pressBackButton, testOnAndroid } from '../../support/back-button';
 import { buildInventory } from '../../support/equipment';
 import {
   enterWorkingWeight,
-  getLoadRowLabels,
-  toggleSwitch
+  getLoadRowLabels
 } from '../../support/plate-actions';
 import { advanceTime, renderApp } from '../../support/render-app';
 
@@ -32,8 +37,7 @@ test('a row shows its load, reps, percentage and plates', async () => {
 });
 
 test('the set count and the switch persist', async () => {
-  const { restartApp } = await renderApp();
-  await openTab('Warm-up');
+  const { restartApp } = await renderTab('Warm-up');
 
   await selectOption('5 sets');
   await toggleSwitch('Fewer plate changes');

@@ -1,5 +1,5 @@
 import { createLogEntry } from '@/domain/log-entry';
-import { buildState } from '../support/factories';
+import { buildState } from './factories';
 
 /**
  * The store's expected behavior, without its data structures: entries are an

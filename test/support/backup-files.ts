@@ -3,7 +3,7 @@ import { EXPORT_FORMATS } from '@/features/backup/export-formats';
 import { parseImportSource } from '@/features/backup/import-source';
 import { planImport } from '@/features/backup/plan-import';
 import { runTask } from '@/features/backup/task';
-import { buildSettings } from '../../support/factories';
+import { buildSettings } from './factories';
 
 export const HEADER = 'Date,Exercise,Weight,Unit,Reps';
 
@@ -57,9 +57,4 @@ export async function importField(field, text, options) {
 
 export function omitIds(entries) {
   return entries.map(entry => ({ ...entry, id: undefined }));
-}
-
-/** `text` without an offset is local time. */
-export function createTimestamp(text) {
-  return new Date(text).toISOString();
 }
