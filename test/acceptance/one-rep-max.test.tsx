@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { enterSet } from '../support/actions';
+import { getLoadRowLabels } from '../support/plate-actions';
 import { renderApp } from '../support/render-app';
 
 test.each([
@@ -23,6 +24,21 @@ test.each([
     ).toHaveTextContent(`${average}kg`, { exact: false });
   }
 );
+
+test('the rep-max table has six rows', async () => {
+  await renderApp();
+
+  enterSet({ weight: '100', reps: '5' });
+
+  expect(getLoadRowLabels()).toEqual([
+    '2 reps, 109.5 kg',
+    '3 reps, 106 kg',
+    '5 reps, 100 kg',
+    '8 reps, 91.5 kg',
+    '10 reps, 86 kg',
+    '12 reps, 80.5 kg'
+  ]);
+});
 
 test('13 reps show the limit and disable Save', async () => {
   await renderApp();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, getRowLabel, openTab } from './actions';
+import { renderApp } from './render-app';
 
 export async function enterTargetWeight(text) {
   await openTab('Plates');
@@ -16,4 +17,13 @@ export function getLoadRowLabels() {
   return screen
     .getAllByHintText('Shows the plates for this load')
     .map(getRowLabel);
+}
+
+export async function renderWarmup(workingWeightText, settings) {
+  await renderApp({ settings });
+  await enterWorkingWeight(workingWeightText);
+}
+
+export function expectLoad(weightText) {
+  expect(screen.getByLabelText(`On the bar, ${weightText}`)).toBeVisible();
 }

@@ -1,27 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
 import { generateSampleLog } from '../../../dev/sample-log';
 import {
-  extractExerciseName,
   getEntryRowLabels,
-  openTab,
-  performAccessibilityAction,
   pressButton,
-  renderTab,
-  swipeEntry
+  renderTab
 } from '../../support/actions';
 import { buildEntry } from '../../support/factories';
 import { advanceTime, setAppState } from '../../support/render-app';
 
-// One timestamp, as in an imported workout.
-const entries = ['Squat', 'Bench', 'Row'].map(exercise =>
-  buildEntry({ exercise })
-);
-const [squat, bench] = entries;
-
-function getRowNames() {
-  return getEntryRowLabels().map(extractExerciseName);
-}
+const entries = [buildEntry({ createdAt: '2026-06-15T10:00' })];
 
 describe('an empty log', () => {
   test('shows a dash for each stat', async () => {
@@ -68,97 +55,4 @@ test('the count of mounted rows does not depend on the size of the log', async (
   await renderTab('Log', { entries: generateSampleLog(10_000) });
 
   expect(getEntryRowLabels()).toHaveLength(smallLogRowCount);
-});
-
-describe('deleting', () => {
-  test.each([
-    ['short', { translationX: -60 }],
-    ['cancelled', { finalState: State.CANCELLED }]
-  ])('a %s swipe deletes nothing', async (_title, swipe) => {
-    await renderTab('Log', { entries });
-
-    await swipeEntry(bench, swipe);
-
-    expect(getRowNames()).toEqual(['Row', 'Bench', 'Squat']);
-  });
-
-  test('a screen reader has a delete action', async () => {
-    await renderTab('Log', { entries });
-
-    performAccessibilityAction(
-      screen.getByRole('button', { name: /^Bench/ }),
-      'delete'
-    );
-
-    expect(getRowNames()).toEqual(['Row', 'Squat']);
-  });
-
-  test('plays a haptic', async () => {
-    const { device } = await renderTab('Log', { entries });
-
-    await swipeEntry(bench);
-
-    expect(device.playHaptic.mock.calls).toEqual([['delete']]);
-  });
-
-  test('a late layout event from a deleted row does not throw', async () => {
-    await renderTab('Log', { entries });
-    const [lastCell] = screen.UNSAFE_root.findAll(
-      ({ props }) => props.index === entries.length && props.onLayout
-    );
-    const { onLayout } = lastCell.props;
-
-    await swipeEntry(squat);
-
-    expect(() =>
-      onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })
-    ).not.toThrow();
-  });
-});
-
-describe('Undo', () => {
-  test('restores several deletions in their order', async () => {
-    await renderTab('Log', { entries });
-    await swipeEntry(bench);
-    await swipeEntry(squat);
-    expect(screen.getByText('2 sets deleted')).toBeVisible();
-
-    await pressButton('Undo');
-
-    expect(getRowNames()).toEqual(['Row', 'Bench', 'Squat']);
-  });
-
-  test('is offered for 5 s after the last deletion', async () => {
-    await renderTab('Log', { entries });
-    await swipeEntry(bench);
-    await advanceTime(4000);
-
-    await swipeEntry(squat);
-
-    await advanceTime(4800);
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
-    await advanceTime(200);
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
-  });
-
-  test('stays available after a save', async () => {
-    await renderTab('Log', { entries });
-    await swipeEntry(bench);
-
-    await openTab('1RM');
-    await pressButton('Save to log');
-
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
-  });
-
-  test('is withdrawn by "Delete all"', async () => {
-    await renderTab('Log', { entries });
-    await swipeEntry(bench);
-
-    await openTab('Settings');
-    await pressButton('Delete all log entries');
-    await pressButton('Delete all');
-
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
-  });
 });

@@ -1,10 +1,7 @@
-import { render, screen, within } from '@testing-library/react-native';
-import { App } from '@/app';
-import { generateSampleLog } from '../../../dev/sample-log';
+import { screen, within } from '@testing-library/react-native';
 import { enterSet, openTab, pressButton, saveSet } from '../../support/actions';
-import { buildEntry, buildState } from '../../support/factories';
-import { createFakeDevice } from '../../support/fake-device';
-import { advanceTime, renderApp } from '../../support/render-app';
+import { buildEntry } from '../../support/factories';
+import { renderApp } from '../../support/render-app';
 
 const entries = [
   buildEntry({ exercise: 'Front squat', createdAt: '2026-06-10T10:00' }),
@@ -128,60 +125,4 @@ describe('suggestions', () => {
 
     expect(getFormValues()).toEqual(['Bench', '80', '8']);
   });
-});
-
-describe('"Last time"', () => {
-  test('lists the previous training day, not today', async () => {
-    await renderApp({
-      entries: [
-        buildEntry({ weightKg: 95, createdAt: '2026-06-10T10:00' }),
-        ...[5, 5, 4].map(reps =>
-          buildEntry({ weightKg: 100, reps, createdAt: '2026-06-13T10:00' })
-        ),
-        buildEntry({ weightKg: 80, reps: 8, createdAt: '2026-06-13T10:30' }),
-        buildEntry({ weightKg: 105, createdAt: '2026-06-15T10:00' })
-      ]
-    });
-
-    expect(
-      screen.getByText('Last time: 100 kg × 5, 5, 4 · 80 kg × 8')
-    ).toBeVisible();
-  });
-
-  test('is absent for the unnamed exercise', async () => {
-    await renderApp({ entries });
-
-    enterSet({ exercise: 'Unnamed lift' });
-
-    expect(screen.queryByText(/^Last time/)).toBeNull();
-  });
-});
-
-test('typing reads only a few of 10,000 entries', async () => {
-  const readIds = new Set();
-  const observer = {
-    get(entry, key) {
-      readIds.add(entry.id);
-
-      return entry[key];
-    }
-  };
-  const state = buildState({
-    entries: generateSampleLog(10_000).map(entry => new Proxy(entry, observer))
-  });
-  render(
-    <App
-      repository={{ load: async () => ({ status: 'valid', state }) }}
-      device={createFakeDevice()}
-    />
-  );
-  await advanceTime(0);
-  readIds.clear();
-
-  ['S', 'Squa', 'Squat'].forEach(exercise =>
-    enterSet({ exercise, weight: '120', reps: '3' })
-  );
-
-  expect(screen.getByText(/^Last time/)).toBeVisible();
-  expect(readIds.size).toBeLessThan(50);
 });

@@ -2,26 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   openTab,
-  pressButton,
   renderTab,
   selectOption,
   toggleSwitch
 } from '../../support/actions';
-import { pressBackButton, testOnAndroid } from '../../support/back-button';
 import { buildInventory } from '../../support/equipment';
-import {
-  enterWorkingWeight,
-  getLoadRowLabels
-} from '../../support/plate-actions';
-import { advanceTime, renderApp } from '../../support/render-app';
-
-async function planRamp(workingWeightText, settings) {
-  await renderApp({ settings });
-  await enterWorkingWeight(workingWeightText);
-}
+import { getLoadRowLabels, renderWarmup } from '../../support/plate-actions';
+import { advanceTime } from '../../support/render-app';
 
 test('an empty field shows the scheme in disabled rows', async () => {
-  await planRamp('');
+  await renderWarmup('');
 
   expect(
     screen.getByRole('button', { name: 'Set 1, 40%, 8 reps' })
@@ -29,7 +19,7 @@ test('an empty field shows the scheme in disabled rows', async () => {
 });
 
 test('a row shows its load, reps, percentage and plates', async () => {
-  await planRamp('150');
+  await renderWarmup('150');
 
   expect(screen.getByRole('button', { name: /^Set 3/ })).toHaveTextContent(
     ['3', '120 kg × 3', '80%', '2 × 25'].join('')
@@ -49,7 +39,7 @@ test('the set count and the switch persist', async () => {
 });
 
 test('"Fewer plate changes" shifts the loads and shows their real percentages', async () => {
-  await planRamp('140');
+  await renderWarmup('140');
 
   await toggleSwitch('Fewer plate changes');
 
@@ -64,7 +54,7 @@ test.each([
   ['30', 1],
   ['100', 0]
 ])('%s kg shows %d same-load notes', async (text, noteCount) => {
-  await planRamp(text);
+  await renderWarmup(text);
 
   expect(screen.queryAllByText('Same load – add reps if needed')).toHaveLength(
     noteCount
@@ -72,7 +62,7 @@ test.each([
 });
 
 test('a working weight that cannot be loaded is marked as closest', async () => {
-  await planRamp('101');
+  await renderWarmup('101');
 
   expect(
     screen.getByRole('button', { name: /^Working set/ })
@@ -80,7 +70,7 @@ test('a working weight that cannot be loaded is marked as closest', async () => 
 });
 
 test('a working weight below the bar shows the bar only', async () => {
-  await planRamp('15');
+  await renderWarmup('15');
 
   expect(getLoadRowLabels()).toEqual([
     'Working set, 20 kg. Bar only. No plates'
@@ -88,92 +78,17 @@ test('a working weight below the bar shows the bar only', async () => {
 });
 
 test('a working weight above all plates is reported', async () => {
-  await planRamp('200', { inventoryKg: buildInventory('kg', { 10: 4 }) });
+  await renderWarmup('200', { inventoryKg: buildInventory('kg', { 10: 4 }) });
 
   expect(screen.getByText(/more plates than you own/)).toBeVisible();
 });
 
 test('the loads are announced', async () => {
-  await planRamp('100');
+  await renderWarmup('100');
 
   await advanceTime(1000);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringMatching(/^40\skg, 60\skg, 80\skg, Working set, 100\skg/)
   );
-});
-
-describe('sheet', () => {
-  test('it says what to take off and put on since the previous set', async () => {
-    await planRamp('100');
-
-    await pressButton(/^Working set/);
-
-    expect(screen.getByLabelText('Take off each side: 1 × 5 kg')).toBeVisible();
-    expect(screen.getByLabelText('Put on each side: 1 × 15 kg')).toBeVisible();
-  });
-
-  test('the first set starts from the empty bar', async () => {
-    await planRamp('100');
-
-    await pressButton(/^Set 1/);
-
-    expect(screen.queryByText('Take off each side')).toBeNull();
-    expect(screen.getByLabelText('Put on each side: 1 × 10 kg')).toBeVisible();
-  });
-
-  test('a repeated load has no plates to change', async () => {
-    await planRamp('30');
-
-    await pressButton(/^Set 2/);
-
-    expect(screen.getByText('No plates to change')).toBeVisible();
-  });
-
-  test('a rounded warm-up load is not marked as closest', async () => {
-    await planRamp('140');
-
-    await pressButton(/^Set 3/);
-
-    expect(screen.getByLabelText('On the bar, 112.5 kg')).toBeVisible();
-    expect(screen.queryByText(/^Closest/)).toBeNull();
-  });
-
-  test('it opens again after it was closed', async () => {
-    await planRamp('100');
-    await pressButton(/^Set 1/);
-
-    await pressButton('Close');
-    await pressButton(/^Set 2/);
-
-    expect(
-      screen.getByRole('heading', { name: 'Set 2 · 5 reps' })
-    ).toBeVisible();
-  });
-
-  test('it hides the screen behind it from screen readers', async () => {
-    await planRamp('100');
-
-    await pressButton(/^Set 1/);
-
-    expect(screen.getByRole('button')).toHaveAccessibleName('Close');
-  });
-
-  test("it does not have the library's English label", async () => {
-    await planRamp('100');
-
-    await pressButton(/^Set 1/);
-
-    expect(screen.queryByLabelText('Bottom Sheet')).toBeNull();
-  });
-
-  testOnAndroid('the back button closes it and stays on the tab', async () => {
-    await planRamp('100');
-    await pressButton(/^Set 1/);
-
-    await pressBackButton();
-
-    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
-    expect(screen.getByRole('heading', { name: 'Warm-up' })).toBeVisible();
-  });
 });

@@ -3,11 +3,11 @@ import { uk } from 'date-fns/locale/uk';
 import { convertWeight } from '@/domain/units';
 import {
   buildCsv,
-  createTimestamp,
   importField,
   parseText,
   planText
-} from './import-helpers';
+} from '../../../support/backup-files';
+import { createTimestamp } from '../../../support/factories';
 
 describe('dates', () => {
   test.each([

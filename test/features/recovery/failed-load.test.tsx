@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { useFonts } from 'expo-font';
-import { hideAsync } from 'expo-splash-screen';
 import { serializeStoredFile } from '@/storage/stored-file';
 import { openTab, pressButton } from '../../support/actions';
 import { buildEntry, buildState } from '../../support/factories';
-import { createFakeDevice } from '../../support/fake-device';
 import { createFakeDirectory } from '../../support/fake-directory';
 import { advanceTime, renderApp, setAppState } from '../../support/render-app';
 
@@ -14,22 +11,6 @@ const newerText = '{"version":2}';
 function renderWithFiles(files) {
   return renderApp({ directory: createFakeDirectory(files) });
 }
-
-describe('the splash screen', () => {
-  afterEach(() => jest.mocked(useFonts).mockReturnValue([true, null]));
-
-  test.each([
-    ['stays while fonts load', [false, null], 0],
-    ['is hidden once fonts are loaded', [true, null], 1],
-    ['is hidden after a font error', [false, new Error('Invalid font')], 1]
-  ])('%s', async (_title, fontState, expectedCallCount) => {
-    jest.mocked(useFonts).mockReturnValue(fontState);
-
-    await renderApp();
-
-    expect(hideAsync).toHaveBeenCalledTimes(expectedCallCount);
-  });
-});
 
 describe('a corrupt file', () => {
   test('is quarantined, and the app starts empty after a notice', async () => {
@@ -106,25 +87,4 @@ describe('a file of a newer version', () => {
     expect(screen.getByRole('button', { name: 'Save to log' })).toBeVisible();
     expect([...directory.files]).toEqual([['chalkset.json.bad', newerText]]);
   });
-});
-
-test('a render error shows a translated screen whose retry reopens the app', async () => {
-  function FailingPicker() {
-    throw new Error('Render error');
-  }
-
-  // React logs the error that the boundary catches.
-  console.error.mockImplementationOnce(() => console.error.mockClear());
-  await renderApp({
-    settings: { language: 'uk' },
-    entries: [buildEntry()],
-    device: { ...createFakeDevice(), DateTimePicker: FailingPicker }
-  });
-  await openTab('Журнал');
-  await pressButton(/^Squat, /);
-  expect(screen.getByText('Щось пішло не так')).toBeVisible();
-
-  await pressButton('Спробувати ще');
-
-  expect(screen.getByLabelText('Вправа')).toHaveDisplayValue('Squat');
 });

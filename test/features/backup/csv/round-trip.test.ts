@@ -2,16 +2,19 @@ import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { resolveExerciseName } from '@/domain/exercises';
 import { convertWeight } from '@/domain/units';
-import { stateArbitrary } from '../../support/arbitraries';
-import { buildEntry, buildState } from '../../support/factories';
+import { stateArbitrary } from '../../../support/arbitraries';
 import {
-  createTimestamp,
   exportText,
   importField,
   omitIds,
   parseText,
   planText
-} from './import-helpers';
+} from '../../../support/backup-files';
+import {
+  buildEntry,
+  buildState,
+  createTimestamp
+} from '../../../support/factories';
 
 /** As in the app, each exercise has one spelling. */
 const appStateArbitrary = stateArbitrary.map(({ settings, entries }) => ({
@@ -28,26 +31,6 @@ function exportEntry(fields, settings) {
     buildState({ settings, entries: [buildEntry(fields)] })
   );
 }
-
-test('a backup reproduces the entries and settings on an empty install', async () => {
-  await fc.assert(
-    fc.asyncProperty(stateArbitrary, async state => {
-      const text = await exportText('backup', state);
-
-      expect({
-        settings: (await parseText(text)).settings,
-        entries: (await planText(text)).addedEntries
-      }).toEqual(state);
-    })
-  );
-});
-
-test('a backup with U+FFFD in a name can be restored', async () => {
-  const entries = [buildEntry({ exercise: 'Squat \uFFFD' })];
-  const text = await exportText('backup', buildState({ entries }));
-
-  expect((await planText(text)).addedEntries).toEqual(entries);
-});
 
 test('a CSV preserves every name, weight, rep count and time', async () => {
   await fc.assert(

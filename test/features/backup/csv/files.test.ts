@@ -1,5 +1,4 @@
 import { convertWeight } from '@/domain/units';
-import { buildEntry } from '../../support/factories';
 import {
   buildCsv,
   HEADER,
@@ -7,7 +6,8 @@ import {
   omitIds,
   parseText,
   planText
-} from './import-helpers';
+} from '../../../support/backup-files';
+import { buildEntry } from '../../../support/factories';
 
 const ROW = '2026-02-17 19:20,Тяга,82.5,kg,6';
 const SET = { exercise: 'Тяга', weightKg: 82.5, reps: 6 };

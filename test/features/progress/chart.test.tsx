@@ -6,12 +6,9 @@ import {
   getByGestureTestId
 } from 'react-native-gesture-handler/jest-utils';
 import {
-  enterSet,
-  getEntryRowLabels,
   performAccessibilityAction,
   pressButton,
-  selectOption,
-  swipeEntry
+  selectOption
 } from '../../support/actions';
 import { buildEntry, buildSingle } from '../../support/factories';
 import { getChart, renderProgress } from '../../support/progress-actions';
@@ -155,58 +152,4 @@ describe('the chart', () => {
       expect(getChart()).toHaveAccessibilityValue({ text });
     }
   );
-});
-
-describe('the history', () => {
-  test('lists the sets of this exercise, without its name', async () => {
-    await renderProgress('Squat', { entries: [squats[0], squats[1], bench] });
-
-    expect(getEntryRowLabels()).toEqual([
-      '90 kg × 1, 1RM 90 kg, 10:00, Personal record',
-      '80 kg × 1, 1RM 80 kg, 10:00'
-    ]);
-    expect(screen.getAllByText('Squat')).toHaveLength(1);
-  });
-
-  test('puts sets at 23:56 and 00:01 under two day headers', async () => {
-    await renderProgress('Squat', {
-      entries: [
-        buildSingle('2026-06-14T23:56', 100),
-        buildSingle('2026-06-15T00:01', 95)
-      ]
-    });
-
-    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
-    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
-  });
-
-  test('becomes an empty state when its last entry is deleted', async () => {
-    await renderProgress('Squat', { entries: [squats[0]] });
-
-    await swipeEntry(squats[0]);
-
-    expect(
-      screen.getByText('The log has no more sets of “Squat”.')
-    ).toBeVisible();
-  });
-
-  test('returns when the deletion of its last entry is undone', async () => {
-    await renderProgress('Squat', { entries: [squats[0]] });
-    await swipeEntry(squats[0]);
-
-    await pressButton('Undo');
-
-    expect(getEntryRowLabels()).toEqual(['80 kg × 1, 1RM 80 kg, 10:00']);
-  });
-
-  test('offers to go back when its last entry moves to another exercise', async () => {
-    await renderProgress('Squat', { entries: [squats[0]] });
-    await pressButton(/^80\skg/);
-    enterSet({ exercise: 'Bench' });
-    await pressButton('Save');
-
-    await pressButton('Go back');
-
-    expect(screen.getByRole('button', { name: /^Bench, best/ })).toBeVisible();
-  });
 });

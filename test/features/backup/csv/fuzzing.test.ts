@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { unparse } from 'papaparse';
 import { parseStoredFile, serializeStoredFile } from '@/storage/stored-file';
-import { HEADER, planText } from '../../support/backup-files';
-import { buildState } from '../../support/factories';
+import { HEADER, planText } from '../../../support/backup-files';
+import { buildState } from '../../../support/factories';
 import {
   applyMutation,
   createMutationArbitrary
-} from '../../support/text-mutation';
+} from '../../../support/text-mutation';
 
 const OPTIONS = { unit: 'lb', dateOrder: 'monthFirst' };
 const COLUMN_NAMES = [...HEADER.split(','), 'Chalkset Timestamp'];

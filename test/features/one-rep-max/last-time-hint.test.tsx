@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { enterSet } from '../../support/actions';
+import { buildEntry } from '../../support/factories';
+import { renderApp } from '../../support/render-app';
+
+describe('"Last time"', () => {
+  test('lists the previous training day, not today', async () => {
+    await renderApp({
+      entries: [
+        buildEntry({ weightKg: 95, createdAt: '2026-06-10T10:00' }),
+        ...[5, 5, 4].map(reps =>
+          buildEntry({ weightKg: 100, reps, createdAt: '2026-06-13T10:00' })
+        ),
+        buildEntry({ weightKg: 80, reps: 8, createdAt: '2026-06-13T10:30' }),
+        buildEntry({ weightKg: 105, createdAt: '2026-06-15T10:00' })
+      ]
+    });
+
+    expect(
+      screen.getByText('Last time: 100 kg × 5, 5, 4 · 80 kg × 8')
+    ).toBeVisible();
+  });
+
+  test('is absent for the unnamed exercise', async () => {
+    await renderApp({
+      entries: ['Unnamed lift', 'Squat'].map(exercise =>
+        buildEntry({ exercise, createdAt: '2026-06-12T10:00' })
+      )
+    });
+
+    enterSet({ exercise: 'Unnamed lift' });
+
+    expect(screen.queryByText(/^Last time/)).toBeNull();
+  });
+});

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { switchUnit } from '../../support/actions';
+import { buildInventory } from '../../support/equipment';
+import { enterTargetWeight, expectLoad } from '../../support/plate-actions';
+import { advanceTime, renderApp } from '../../support/render-app';
+
+test('a target below the bar shows the bar only', async () => {
+  await renderApp();
+
+  await enterTargetWeight('15');
+
+  expect(screen.getByText('Bar only')).toBeVisible();
+  expectLoad('20 kg');
+});
+
+test('an invalid target shows an error and no load', async () => {
+  await renderApp();
+
+  await enterTargetWeight('1001');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'The maximum is 1,000 kg'
+  );
+  expectLoad('No value');
+});
+
+test.each([
+  [{ 20: 1 }, 'Closest: 60 kg'],
+  [{}, 'Closest: 20 kg']
+])('pairs %j are reported as too few for 100 kg', async (pairCounts, badge) => {
+  await renderApp({
+    settings: { inventoryKg: buildInventory('kg', pairCounts) }
+  });
+
+  await enterTargetWeight('100');
+
+  expect(screen.getByText(badge)).toBeVisible();
+  expect(screen.getByText(/more plates than you own/)).toBeVisible();
+});
+
+test.each([
+  ['1000', 'Closest: 2,205 lb'],
+  ['102.06', 'Exact']
+])('%s kg is solved as the weight shown in lb: %s', async (text, badge) => {
+  await renderApp();
+  await enterTargetWeight(text);
+
+  await switchUnit('lb', 'Plates');
+
+  expect(screen.getByText(badge)).toBeVisible();
+});
+
+test('the result is announced', async () => {
+  await renderApp();
+
+  await enterTargetWeight('60');
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '60\u00a0kg. Exact. Per side: 1 × 20\u00a0kg'
+  );
+});
