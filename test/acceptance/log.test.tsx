@@ -45,7 +45,7 @@ test('the stats cover the saved sets', async () => {
   );
 });
 
-test('a swipe deletes the entry and updates the stats', async () => {
+test('a swipe deletes the entry', async () => {
   await renderTab('Log', { entries: [squat, bench] });
 
   await swipeEntry(squat);
@@ -53,6 +53,13 @@ test('a swipe deletes the entry and updates the stats', async () => {
   expect(getEntryRowLabels()).toEqual([
     'Bench, 80 kg × 10, 1RM 106.5 kg, 10:05'
   ]);
+});
+
+test('a deletion updates the stats', async () => {
+  await renderTab('Log', { entries: [squat, bench] });
+
+  await swipeEntry(squat);
+
   expect(screen.getByLabelText('Total volume, 800 kg')).toBeVisible();
 });
 

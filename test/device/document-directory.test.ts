@@ -8,12 +8,17 @@ const state = buildState({ entries: [buildEntry({ exercise: 'Жим' })] });
 
 beforeEach(() => repository.save(buildState()));
 
-test('a save replaces chalkset.json in the document directory', async () => {
+test('a save leaves only chalkset.json in the document directory', async () => {
   await repository.save(state);
 
   expect(Paths.document.list().map(({ name }) => name)).toEqual([
     'chalkset.json'
   ]);
+});
+
+test('a load returns the state of the last save', async () => {
+  await repository.save(state);
+
   expect(await repository.load(buildSettings())).toEqual({
     status: 'valid',
     state

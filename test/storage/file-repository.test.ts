@@ -27,36 +27,48 @@ async function loadRepository(files) {
 
 describe('load', () => {
   test.each([
-    ['a main file', { [MAIN]: oldText }, { status: 'valid', state: oldState }],
     [
-      'a main and a partial temporary file',
+      'reads the main file',
+      { [MAIN]: oldText },
+      { status: 'valid', state: oldState }
+    ],
+    [
+      'ignores a partial temporary file beside the main file',
       { [MAIN]: oldText, [TEMPORARY]: partialText },
       { status: 'valid', state: oldState }
     ],
     [
-      'a main and a valid temporary file',
+      'prefers a valid temporary file to the main file',
       { [MAIN]: oldText, [TEMPORARY]: newText },
       { status: 'valid', state: newState }
     ],
     [
-      'a valid temporary file',
+      'reads a valid temporary file without a main file',
       { [TEMPORARY]: newText },
       { status: 'valid', state: newState }
     ],
-    ['no file', {}, { status: 'absent' }],
+    ['reports an empty directory as absent', {}, { status: 'absent' }],
     [
-      'a partial temporary file',
+      'reports a partial temporary file alone as absent',
       { [TEMPORARY]: partialText },
       { status: 'absent' }
     ],
-    ['a corrupt main file', { [MAIN]: partialText }, { status: 'corrupt' }],
-    ['an undecodable main file', { [MAIN]: null }, { status: 'corrupt' }],
     [
-      'a temporary file of a newer version',
+      'reports a partial main file as corrupt',
+      { [MAIN]: partialText },
+      { status: 'corrupt' }
+    ],
+    [
+      'reports an undecodable main file as corrupt',
+      { [MAIN]: null },
+      { status: 'corrupt' }
+    ],
+    [
+      'reports a temporary file of a newer version',
       { [MAIN]: oldText, [TEMPORARY]: '{"version":2}' },
       { status: 'newerVersion' }
     ]
-  ])('with %s', async (_title, files, expected) => {
+  ])('%s', async (_title, files, expected) => {
     const { result } = await loadRepository(files);
 
     expect(result).toEqual(expected);
@@ -87,7 +99,9 @@ describe('save', () => {
     });
     directory.failAt('rename');
 
-    await expect(repository.save(newState)).rejects.toThrow();
+    await expect(repository.save(newState)).rejects.toThrow(
+      'I/O error at step rename'
+    );
 
     expect(getFiles()).toEqual({ [TEMPORARY]: oldText });
   });

@@ -79,7 +79,7 @@ test.each([
   { unit: 'kg', first: 60, last: 220, step: 2.5, expected: [3490, 1684] },
   { unit: 'lb', first: 135, last: 495, step: 5, expected: [4199, 1899] }
 ])(
-  'the switch halves the plate moves from $first to $last $unit',
+  'fewerPlateChanges at least halves the plate moves from $first to $last $unit',
   ({ unit, first, last, step, expected }) => {
     const equipment = buildEquipment({ unit });
     const inputs = Array.from(

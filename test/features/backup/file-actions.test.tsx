@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { serializeStoredFile } from '@/storage/stored-file';
-import { pressButton } from '../../support/actions';
+import { doubleTapButton, pressButton } from '../../support/actions';
+import { renderPreview, renderSettings } from '../../support/backup-actions';
+import { buildCsv, HEADER } from '../../support/backup-files';
 import { buildEntry, buildState } from '../../support/factories';
-import { buildCsv, HEADER } from './import-helpers';
-import {
-  doubleTapButton,
-  renderPreview,
-  renderSettings
-} from './screen-helpers';
 
 const squat = buildEntry();
 const bench = buildEntry({ exercise: 'Bench' });
@@ -28,6 +24,13 @@ describe('export', () => {
         text: directory.files.get('chalkset.json')
       }
     ]);
+  });
+
+  test('Save backup shows a confirmation', async () => {
+    await renderSettings({ entries: [squat] });
+
+    await pressButton(/^Save backup/);
+
     expect(screen.getByText('Backup saved')).toBeVisible();
   });
 

@@ -2,15 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { serializeStoredFile } from '@/storage/stored-file';
 import {
+  doubleTapButton,
   openTab,
   pressButton,
   selectOption,
   swipeEntry
 } from '../../support/actions';
-import { buildEntry, buildSettings, buildState } from '../../support/factories';
+import { renderPreview } from '../../support/backup-actions';
+import { buildCsv } from '../../support/backup-files';
+import {
+  buildEntry,
+  buildSettings,
+  buildState,
+  createTimestamp
+} from '../../support/factories';
 import { renderApp } from '../../support/render-app';
-import { buildCsv, createTimestamp } from './import-helpers';
-import { doubleTapButton, renderPreview } from './screen-helpers';
 
 const squat = buildEntry();
 const bench = buildEntry({ exercise: 'Bench', createdAt: '2026-06-01T10:00' });
@@ -179,7 +185,7 @@ test('Undo import confirms in the language that it restores', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Import undone');
 });
 
-test('leaving the screen during a long import changes nothing', async () => {
+test('leaving the screen while a long file is read changes nothing', async () => {
   const { readStoredFile } = await renderPreview(longCsv, { entries: [squat] });
 
   fireEvent(screen.getByRole('progressbar'), 'dismissed', {

@@ -6,7 +6,7 @@ import {
 
 const items = Array(8000).fill(0);
 
-test('reports progress between batches, within the scaled range', async () => {
+test('runTask reports progress between batches, within the scaled range', async () => {
   const onProgress = jest.fn();
 
   await runTask(scaleProgress(processInBatches(items, jest.fn()), 0.5, 1), {
@@ -16,7 +16,7 @@ test('reports progress between batches, within the scaled range', async () => {
   expect(onProgress.mock.calls.flat()).toEqual([0.625, 0.75, 0.875]);
 });
 
-test('processes no batch after an abort', async () => {
+test('runTask processes no batch after an abort', async () => {
   const controller = new AbortController();
   const processBatch = jest.fn(() => controller.abort());
 

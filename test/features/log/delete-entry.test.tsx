@@ -69,11 +69,18 @@ describe('deleting', () => {
 });
 
 describe('Undo', () => {
+  test('counts several deletions in one toast', async () => {
+    await renderTab('Log', { entries });
+    await swipeEntry(bench);
+    await swipeEntry(squat);
+
+    expect(screen.getByText('2 sets deleted')).toBeVisible();
+  });
+
   test('restores several deletions in their order', async () => {
     await renderTab('Log', { entries });
     await swipeEntry(bench);
     await swipeEntry(squat);
-    expect(screen.getByText('2 sets deleted')).toBeVisible();
 
     await pressButton('Undo');
 

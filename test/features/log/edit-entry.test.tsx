@@ -46,13 +46,23 @@ test('an unchanged edit in pounds leaves the entry as it is', async () => {
 
   await pressButton('Save');
 
+  expect(getEntryRowLabels()[0]).toMatch(/^Squat, 220\.5 lb × 5/);
   expect((await readStoredFile()).entries).toEqual([bench, squat]);
 });
 
-test('a new name takes the existing spelling and changes no other field', async () => {
-  const { readStoredFile } = await openSquatEditor({ unit: 'lb' });
+test('a new name takes the existing spelling', async () => {
+  await openSquatEditor();
 
   enterSet({ exercise: 'bench ' });
+  await pressButton('Save');
+
+  expect(getEntryRowLabels()[0]).toMatch(/^Bench, 100 kg × 5/);
+});
+
+test('a new name changes no other field, even in pounds', async () => {
+  const { readStoredFile } = await openSquatEditor({ unit: 'lb' });
+
+  enterSet({ exercise: 'Bench' });
   await pressButton('Save');
 
   expect((await readStoredFile()).entries[1]).toEqual({
@@ -70,21 +80,35 @@ test('the only entry of an exercise can change its letter case', async () => {
   expect(getEntryRowLabels()[0]).toMatch(/^SQUAT/);
 });
 
-test('invalid reps disable Save', async () => {
+test('13 reps show the limit', async () => {
   await openSquatEditor();
 
   enterSet({ reps: '13' });
 
   expect(screen.getByText('Estimates limited to 12 reps')).toBeVisible();
+});
+
+test('13 reps disable Save', async () => {
+  await openSquatEditor();
+
+  enterSet({ reps: '13' });
+
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-test('Delete closes the screen and offers Undo', async () => {
+test('Delete returns to the log without the entry', async () => {
   await openSquatEditor();
 
   await pressButton('Delete');
 
   expect(getEntryRowLabels()).toEqual([expect.stringMatching(/^Bench/)]);
+});
+
+test('Delete offers Undo', async () => {
+  await openSquatEditor();
+
+  await pressButton('Delete');
+
   expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
 });
 
@@ -121,7 +145,7 @@ describe('date and time', () => {
     expect((await readStoredFile()).entries[1]).toEqual(squat);
   });
 
-  test('a future time disables Save', async () => {
+  test('a future time is rejected', async () => {
     await openSquatEditor();
 
     pickValue('Date', '2026-06-15T00:00');

@@ -54,5 +54,6 @@ test('the count of mounted rows does not depend on the size of the log', async (
 
   await renderTab('Log', { entries: generateSampleLog(10_000) });
 
+  expect(smallLogRowCount).toBeGreaterThan(0);
   expect(getEntryRowLabels()).toHaveLength(smallLogRowCount);
 });

@@ -39,7 +39,7 @@ test.each([
   ['an equal set', {}, 'Saved'],
   ['a new exercise', { exercise: 'Deadlift', weight: '180' }, 'Saved']
 ])(
-  'the toast tells whether %s is a record',
+  'saving %s (%j) after 100 kg × 1 shows "%s"',
   async (_case, set, expectedText) => {
     await renderApp({ entries: buildDailySingles([100]) });
 

@@ -26,12 +26,12 @@ test.each([
 });
 
 test.each([
-  ['kg', 'Increase weight', /^Weight/, '102.5'],
-  ['lb', 'Decrease weight', /^Weight/, '95'],
-  ['kg', 'Increase reps', 'Reps', '6']
+  ['kg', 'Increase weight', '102.5', /^Weight/],
+  ['lb', 'Decrease weight', '95', /^Weight/],
+  ['kg', 'Increase reps', '6', 'Reps']
 ])(
-  'in %s, "%s" steps from 100 × 5',
-  async (unit, buttonName, fieldLabel, expected) => {
+  'in %s, "%s" steps from 100 × 5 to %s',
+  async (unit, buttonName, expected, fieldLabel) => {
     await renderApp({ settings: { unit } });
     enterSet({ weight: '100', reps: '5' });
 

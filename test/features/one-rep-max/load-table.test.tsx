@@ -25,12 +25,15 @@ function getWorkingWeightField() {
   return screen.getByLabelText(/^Working weight, /);
 }
 
-test('rows are disabled without an estimate', async () => {
+test('all six rows are disabled without an estimate', async () => {
   await renderApp();
 
   expect(
-    screen.getByRole('button', { name: '2 reps, No value' })
-  ).toBeDisabled();
+    screen.getAllByRole('button', {
+      name: /^(2|3|5|8|10|12) reps, No value$/,
+      disabled: true
+    })
+  ).toHaveLength(6);
 });
 
 test('the percentages run from 100% to 50% in steps of 5', async () => {

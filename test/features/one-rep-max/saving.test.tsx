@@ -97,16 +97,29 @@ test('a name that differs only by case takes the existing spelling', async () =>
   expect((await readStoredFile()).entries[1].exercise).toBe('Жим');
 });
 
-test('an empty name is stored in English and shown translated', async () => {
-  const { readStoredFile } = await renderApp({
-    settings: { language: 'uk' },
-    entries: [buildEntry()]
+describe('an empty name in the Ukrainian interface', () => {
+  async function saveUnnamedSet() {
+    const app = await renderApp({
+      settings: { language: 'uk' },
+      entries: [buildEntry()]
+    });
+    await pressButton('Очистити: вправа');
+    await pressButton('Зберегти в журнал');
+
+    return app;
+  }
+
+  test('is stored in English', async () => {
+    const { readStoredFile } = await saveUnnamedSet();
+
+    expect((await readStoredFile()).entries[1].exercise).toBe('Unnamed lift');
   });
 
-  await pressButton('Очистити: вправа');
-  await pressButton('Зберегти в журнал');
-  await openTab('Журнал');
+  test('is shown translated', async () => {
+    await saveUnnamedSet();
 
-  expect((await readStoredFile()).entries[1].exercise).toBe('Unnamed lift');
-  expect(screen.getByText('Вправа без назви')).toBeVisible();
+    await openTab('Журнал');
+
+    expect(screen.getByText('Вправа без назви')).toBeVisible();
+  });
 });

@@ -9,6 +9,7 @@ import {
 } from '../../support/actions';
 import { buildInventory } from '../../support/equipment';
 import { enterTargetWeight } from '../../support/plate-actions';
+import { renderApp } from '../../support/render-app';
 
 const homeGymSettings = {
   inventoryKg: buildInventory('kg', { 20: 2, 2.5: 1 }),
@@ -66,7 +67,7 @@ test('the other plate set is edited without switching the unit', async () => {
   });
 });
 
-test('collars are listed and drawn', async () => {
+test('a typed collar weight is listed with the plates', async () => {
   const { restartApp } = await openInventory();
 
   fillField('One collar, kg', '2,5');
@@ -76,6 +77,13 @@ test('collars are listed and drawn', async () => {
   expect(
     screen.getByLabelText(/^Per side: 1 × 20 kg, Collar 2\.5 kg\./)
   ).toBeVisible();
+});
+
+test('a collar is drawn on each side', async () => {
+  await renderApp({ settings: { collarKg: 2.5 } });
+
+  await enterTargetWeight('65');
+
   expect(screen.getAllByTestId('barbell-collar')).toHaveLength(2);
 });
 

@@ -157,13 +157,27 @@ describe('for any data, width and text size', () => {
     );
   });
 
-  test('at most five whole-number weight ticks span the plot', () => {
+  test('there are at most five weight ticks', () => {
     fc.assert(
       fc.property(layoutArbitrary, ({ weightTicks }) => {
         expect(weightTicks.length).toBeLessThanOrEqual(5);
+      })
+    );
+  });
+
+  test('weight ticks are integers', () => {
+    fc.assert(
+      fc.property(layoutArbitrary, ({ weightTicks }) => {
         expect(
           weightTicks.every(({ weight }) => Number.isInteger(weight))
         ).toBe(true);
+      })
+    );
+  });
+
+  test('weight ticks span the plot', () => {
+    fc.assert(
+      fc.property(layoutArbitrary, ({ weightTicks }) => {
         expect([weightTicks[0].y, weightTicks.at(-1).y]).toEqual([
           PLOT_BOTTOM,
           PLOT_INSET_Y

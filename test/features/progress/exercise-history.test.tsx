@@ -13,7 +13,7 @@ const secondSquat = buildSingle('2025-09-01T10:00', 90);
 const bench = buildEntry({ exercise: 'Bench', weightKg: 70 });
 
 describe('the history', () => {
-  test('lists the sets of this exercise, without its name', async () => {
+  test('lists only the sets of this exercise', async () => {
     await renderProgress('Squat', {
       entries: [firstSquat, secondSquat, bench]
     });
@@ -22,6 +22,13 @@ describe('the history', () => {
       '90 kg × 1, 1RM 90 kg, 10:00, Personal record',
       '80 kg × 1, 1RM 80 kg, 10:00'
     ]);
+  });
+
+  test('does not repeat the exercise name in its rows', async () => {
+    await renderProgress('Squat', {
+      entries: [firstSquat, secondSquat, bench]
+    });
+
     expect(screen.getAllByText('Squat')).toHaveLength(1);
   });
 

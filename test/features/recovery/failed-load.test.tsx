@@ -6,6 +6,7 @@ import { createFakeDirectory } from '../../support/fake-directory';
 import { advanceTime, renderApp, setAppState } from '../../support/render-app';
 
 const validText = serializeStoredFile(buildState({ entries: [buildEntry()] }));
+const corruptText = '{"vers';
 const newerText = '{"version":2}';
 
 function renderWithFiles(files) {
@@ -13,18 +14,29 @@ function renderWithFiles(files) {
 }
 
 describe('a corrupt file', () => {
-  test('is quarantined, and the app starts empty after a notice', async () => {
-    const { directory } = await renderWithFiles({ 'chalkset.json': '{"vers' });
+  test('is quarantined', async () => {
+    const { directory } = await renderWithFiles({
+      'chalkset.json': corruptText
+    });
+
+    await pressButton('OK');
+
+    expect([...directory.files]).toEqual([['chalkset.json.bad', corruptText]]);
+  });
+
+  test('starts the app with an empty log', async () => {
+    await renderWithFiles({ 'chalkset.json': corruptText });
 
     await pressButton('OK');
     await openTab('Log');
 
     expect(screen.getByText('No sets logged yet')).toBeVisible();
-    expect([...directory.files]).toEqual([['chalkset.json.bad', '{"vers']]);
   });
 
   test('is reported only once', async () => {
-    const { restartApp } = await renderWithFiles({ 'chalkset.json': '{"vers' });
+    const { restartApp } = await renderWithFiles({
+      'chalkset.json': corruptText
+    });
     expect(screen.getByText('Saved data was damaged')).toBeVisible();
 
     await restartApp();
@@ -37,7 +49,6 @@ describe('a corrupt file', () => {
       'chalkset.json': '',
       'chalkset.json.tmp': validText
     });
-    expect(screen.getByText(/restored your log/)).toBeVisible();
 
     await pressButton('OK');
     await openTab('Log');
@@ -45,8 +56,17 @@ describe('a corrupt file', () => {
     expect(screen.getByLabelText('Entries, 1')).toBeVisible();
   });
 
+  test('is reported as restored when a temporary file replaces it', async () => {
+    await renderWithFiles({
+      'chalkset.json': '',
+      'chalkset.json.tmp': validText
+    });
+
+    expect(screen.getByText(/restored your log/)).toBeVisible();
+  });
+
   test('blocks the app if it cannot be quarantined', async () => {
-    const directory = createFakeDirectory({ 'chalkset.json': '{"vers' });
+    const directory = createFakeDirectory({ 'chalkset.json': corruptText });
     directory.failAt('rename');
 
     await renderApp({ directory });
@@ -68,13 +88,18 @@ test('an unreadable file loads on a retry', async () => {
 });
 
 describe('a file of a newer version', () => {
-  test('is named as the cause and left unchanged', async () => {
+  test('is named as the cause of the failure', async () => {
+    await renderWithFiles({ 'chalkset.json': newerText });
+
+    expect(screen.getByText('Your data needs a newer Chalkset')).toBeVisible();
+  });
+
+  test('is not overwritten when the app goes to the background', async () => {
     const { directory } = await renderWithFiles({ 'chalkset.json': newerText });
 
     await setAppState('background');
     await advanceTime(1000);
 
-    expect(screen.getByText('Your data needs a newer Chalkset')).toBeVisible();
     expect([...directory.files]).toEqual([['chalkset.json', newerText]]);
   });
 

@@ -28,19 +28,34 @@ describe('a countdown of 1 minute', () => {
     expect(countRestHaptics(device)).toBe(1);
   });
 
-  test.each(['Log', 'Settings'])(
-    'ends on the %s tab with a haptic, a mark and a toast',
-    async tabName => {
+  describe.each(['Log', 'Settings'])('that ends on the %s tab', tabName => {
+    test('plays one haptic', async () => {
       const { device } = await renderRest({ restSeconds });
       await openTab(tabName);
 
       await advanceTime(60_000);
 
       expect(countRestHaptics(device)).toBe(1);
+    });
+
+    test('shows a mark in the header', async () => {
+      await renderRest({ restSeconds });
+      await openTab(tabName);
+
+      await advanceTime(60_000);
+
       expect(screen.getByRole('img', { name: 'Rest is over' })).toBeVisible();
+    });
+
+    test('shows a toast', async () => {
+      await renderRest({ restSeconds });
+      await openTab(tabName);
+
+      await advanceTime(60_000);
+
       expect(screen.getByRole('alert')).toHaveTextContent('Rest is over');
-    }
-  );
+    });
+  });
 
   test('ends on time after a shorter suspension', async () => {
     const { device } = await renderRest({ restSeconds });

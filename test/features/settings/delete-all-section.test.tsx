@@ -39,6 +39,7 @@ describe('"Delete all log entries"', () => {
     await openConfirmation();
 
     expect(screen.getAllByRole('button')).toHaveLength(2);
+    expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
   });
 
   testOnAndroid('closes its dialog on the back button', async () => {

@@ -26,15 +26,23 @@ test('a row shows its load, reps, percentage and plates', async () => {
   );
 });
 
-test('the set count and the switch persist', async () => {
+test('the set count persists across a restart', async () => {
   const { restartApp } = await renderTab('Warm-up');
-
   await selectOption('5 sets');
-  await toggleSwitch('Fewer plate changes');
+
   await restartApp();
   await openTab('Warm-up');
 
   expect(screen.getByRole('button', { name: /^Set 5/ })).toBeVisible();
+});
+
+test('"Fewer plate changes" persists across a restart', async () => {
+  const { restartApp } = await renderTab('Warm-up');
+  await toggleSwitch('Fewer plate changes');
+
+  await restartApp();
+  await openTab('Warm-up');
+
   expect(screen.getByRole('switch')).toBeChecked();
 });
 
