@@ -5,7 +5,7 @@ import {
   stepInput
 } from '@/domain/number-input';
 
-const fuzzedText = fc.oneof(
+const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.string({
     unit: fc.constantFrom(...'0123456789012., -+ex\u00a0٣'),
@@ -54,7 +54,7 @@ describe('parseWeightInput', () => {
 
   test('accepts only weights within the limits that equal their text', () => {
     fc.assert(
-      fc.property(fuzzedText, text => {
+      fc.property(textArbitrary, text => {
         const { value } = parseWeightInput(text, 'kg');
 
         return (
@@ -89,7 +89,7 @@ describe('parseRepsInput', () => {
 
   test('accepts only integers from 1 to 12', () => {
     fc.assert(
-      fc.property(fuzzedText, text => {
+      fc.property(textArbitrary, text => {
         const { value } = parseRepsInput(text);
 
         return (

@@ -73,21 +73,20 @@ test.each([
 
 test('the Epley estimate rounds as integer arithmetic does', () => {
   // Multiples of 0.25 produce many ties.
-  const quarterCount = fc.integer({ min: 1, max: 4000 });
-  const reps = fc.integer({ min: 2, max: 12 });
+  const quarterCountArbitrary = fc.integer({ min: 1, max: 4000 });
 
   fc.assert(
     fc.property(
-      quarterCount,
+      quarterCountArbitrary,
       unitArbitrary,
-      reps,
-      (quarters, unit, repCount) => {
+      fc.integer({ min: 2, max: 12 }),
+      (quarterCount, unit, repCount) => {
         const stepsPerUnit = unit === 'kg' ? 2 : 1;
         const expectedSteps = Math.floor(
-          (quarters * (30 + repCount) * stepsPerUnit + 60) / 120
+          (quarterCount * (30 + repCount) * stepsPerUnit + 60) / 120
         );
 
-        const [epley] = getDisplayedEstimates(quarters / 4, unit, repCount);
+        const [epley] = getDisplayedEstimates(quarterCount / 4, unit, repCount);
 
         expect(epley).toBe(expectedSteps / stepsPerUnit);
       }

@@ -27,7 +27,7 @@ describe('listDailyBests', () => {
     ['midnight', '2026-06-01T23:56', '2026-06-02T00:01', 2],
     ['the end of a 23-hour day', '2026-03-29T23:56', '2026-03-30T00:01', 2],
     ['a 25-hour day', '2025-10-26T00:01', '2025-10-26T23:56', 1]
-  ])('counts local days across %s', (_case, firstTime, lastTime, dayCount) => {
+  ])('counts local days across %s', (_title, firstTime, lastTime, dayCount) => {
     const log = [
       buildEntry({ createdAt: firstTime }),
       buildEntry({ createdAt: lastTime })

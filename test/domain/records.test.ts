@@ -20,7 +20,7 @@ test.each([
     { weightKg: 105, createdAt: '2026-06-02T00:01' }
   ],
   ['a better set in another spelling', { exercise: 'SQUAT ', weightKg: 105 }]
-])('after 100 kg × 5, %s is a record', (_case, fields) => {
+])('after 100 kg × 5, %s is a record', (_title, fields) => {
   const entry = buildEntry(fields);
 
   expect([...findRecordIds([firstSquat, entry])]).toEqual([entry.id]);
@@ -34,7 +34,7 @@ test.each([
     { weightKg: 105, createdAt: '2026-06-01T23:59' }
   ],
   ['the first set of another exercise', { exercise: 'Deadlift', weightKg: 180 }]
-])('after 100 kg × 5, %s is not a record', (_case, fields) => {
+])('after 100 kg × 5, %s is not a record', (_title, fields) => {
   expect(findRecordIds([firstSquat, buildEntry(fields)]).size).toBe(0);
 });
 

@@ -3,8 +3,8 @@ import { serializeStoredFile } from '@/storage/stored-file';
 import { buildEntry, buildSettings, buildState } from '../support/factories';
 import { createFakeDirectory } from '../support/fake-directory';
 
-const MAIN = 'chalkset.json';
-const TEMPORARY = 'chalkset.json.tmp';
+const MAIN_FILE = 'chalkset.json';
+const TEMPORARY_FILE = 'chalkset.json.tmp';
 
 const oldState = buildState({ entries: [buildEntry()] });
 const newState = buildState({ entries: [...oldState.entries, buildEntry()] });
@@ -29,43 +29,43 @@ describe('load', () => {
   test.each([
     [
       'reads the main file',
-      { [MAIN]: oldText },
+      { [MAIN_FILE]: oldText },
       { status: 'valid', state: oldState }
     ],
     [
       'ignores a partial temporary file beside the main file',
-      { [MAIN]: oldText, [TEMPORARY]: partialText },
+      { [MAIN_FILE]: oldText, [TEMPORARY_FILE]: partialText },
       { status: 'valid', state: oldState }
     ],
     [
       'prefers a valid temporary file to the main file',
-      { [MAIN]: oldText, [TEMPORARY]: newText },
+      { [MAIN_FILE]: oldText, [TEMPORARY_FILE]: newText },
       { status: 'valid', state: newState }
     ],
     [
       'reads a valid temporary file without a main file',
-      { [TEMPORARY]: newText },
+      { [TEMPORARY_FILE]: newText },
       { status: 'valid', state: newState }
     ],
     ['reports an empty directory as absent', {}, { status: 'absent' }],
     [
       'reports a partial temporary file alone as absent',
-      { [TEMPORARY]: partialText },
+      { [TEMPORARY_FILE]: partialText },
       { status: 'absent' }
     ],
     [
       'reports a partial main file as corrupt',
-      { [MAIN]: partialText },
+      { [MAIN_FILE]: partialText },
       { status: 'corrupt' }
     ],
     [
       'reports an undecodable main file as corrupt',
-      { [MAIN]: null },
+      { [MAIN_FILE]: null },
       { status: 'corrupt' }
     ],
     [
       'reports a temporary file of a newer version',
-      { [MAIN]: oldText, [TEMPORARY]: '{"version":2}' },
+      { [MAIN_FILE]: oldText, [TEMPORARY_FILE]: '{"version":2}' },
       { status: 'newerVersion' }
     ]
   ])('%s', async (_title, files, expected) => {
@@ -75,7 +75,7 @@ describe('load', () => {
   });
 
   test('reports an I/O error as unreadable', async () => {
-    const directory = createFakeDirectory({ [MAIN]: oldText });
+    const directory = createFakeDirectory({ [MAIN_FILE]: oldText });
     directory.failAt('read');
 
     expect(await createFileRepository(directory).load(buildSettings())).toEqual(
@@ -86,16 +86,18 @@ describe('load', () => {
 
 describe('save', () => {
   test('leaves only the main file', async () => {
-    const { repository, getFiles } = await loadRepository({ [MAIN]: oldText });
+    const { repository, getFiles } = await loadRepository({
+      [MAIN_FILE]: oldText
+    });
 
     await repository.save(newState);
 
-    expect(getFiles()).toEqual({ [MAIN]: newText });
+    expect(getFiles()).toEqual({ [MAIN_FILE]: newText });
   });
 
   test('writes nothing while the only copy cannot be promoted', async () => {
     const { directory, repository, getFiles } = await loadRepository({
-      [TEMPORARY]: oldText
+      [TEMPORARY_FILE]: oldText
     });
     directory.failAt('rename');
 
@@ -103,14 +105,14 @@ describe('save', () => {
       'I/O error at step rename'
     );
 
-    expect(getFiles()).toEqual({ [TEMPORARY]: oldText });
+    expect(getFiles()).toEqual({ [TEMPORARY_FILE]: oldText });
   });
 });
 
 describe('quarantine', () => {
   test('renames the corrupt file with a .bad suffix', async () => {
     const { repository, getFiles } = await loadRepository({
-      [MAIN]: 'corrupt'
+      [MAIN_FILE]: 'corrupt'
     });
 
     await repository.quarantine();
@@ -125,7 +127,7 @@ describe('quarantine', () => {
     };
     const { repository, getFiles } = await loadRepository({
       ...earlierFiles,
-      [MAIN]: 'third'
+      [MAIN_FILE]: 'third'
     });
 
     await repository.quarantine();
@@ -138,14 +140,14 @@ describe('quarantine', () => {
 
   test('keeps a valid main file when the temporary file is unusable', async () => {
     const { repository, getFiles } = await loadRepository({
-      [MAIN]: oldText,
-      [TEMPORARY]: '{"version":2}'
+      [MAIN_FILE]: oldText,
+      [TEMPORARY_FILE]: '{"version":2}'
     });
 
     await repository.quarantine();
 
     expect(getFiles()).toEqual({
-      [MAIN]: oldText,
+      [MAIN_FILE]: oldText,
       'chalkset.json.tmp.bad': '{"version":2}'
     });
   });

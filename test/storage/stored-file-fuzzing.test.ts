@@ -10,14 +10,14 @@ import {
 const defaults = buildSettings();
 const validText = JSON.stringify(versionOneFile);
 
-const mutatedText = createMutationArbitrary(
+const mutatedTextArbitrary = createMutationArbitrary(
   fc.string({
     unit: fc.constantFrom(...'0123456789-.e",:{}[] '),
     maxLength: 3
   })
 ).map(mutation => applyMutation(validText, mutation));
 
-const textWithReplacedField = fc
+const replacedFieldTextArbitrary = fc
   .tuple(fc.constantFrom(...Object.keys(buildEntry())), fc.jsonValue())
   .map(([key, value]) =>
     JSON.stringify({
@@ -44,7 +44,7 @@ function isValidEntry({ id, exercise, weightKg, reps, e1rmKg, createdAt }) {
 test('no text throws or yields an invalid entry', () => {
   fc.assert(
     fc.property(
-      fc.oneof(mutatedText, textWithReplacedField, fc.json()),
+      fc.oneof(mutatedTextArbitrary, replacedFieldTextArbitrary, fc.json()),
       text => {
         const entries = parseStoredFile(text, defaults).state?.entries ?? [];
 

@@ -24,7 +24,7 @@ test('every state survives a round trip', () => {
   );
 });
 
-test('a version 1 file with only the required fields loads whole', () => {
+test('a version 1 file with only the required fields loads every setting and entry', () => {
   expect(parseFile(versionOneFile).state).toEqual({
     settings: { ...defaults, ...versionOneFile.settings },
     entries: versionOneFile.entries
@@ -72,7 +72,7 @@ describe('settings', () => {
       ]
     },
     { unknownSetting: true }
-  ])('%j gives the defaults and costs no entries', settings => {
+  ])('%j gives the defaults and keeps the entries', settings => {
     const entries = [buildEntry()];
 
     expect(parseFile({ settings, entries }).state).toEqual({

@@ -12,15 +12,15 @@ import { buildEntry, buildSettings } from '../support/factories';
 import { createFakeDirectory } from '../support/fake-directory';
 import { createReferenceModel } from '../support/reference-model';
 
-const setFields = {
+const setFieldArbitraries = {
   exercise: fc.constantFrom('Squat', 'Жим'),
   weightKg: createDecimalArbitrary(0.01, 1000),
   reps: repsArbitrary
 };
 
 // Few distinct timestamps, so that many entries are tied.
-const entryFields = {
-  ...setFields,
+const entryFieldArbitraries = {
+  ...setFieldArbitraries,
   createdAt: fc.constantFrom(
     '2026-01-01T10:00:00.000Z',
     '2026-02-01T10:00:00.000Z'
@@ -38,7 +38,7 @@ async function launchStore(directory) {
   });
 }
 
-/** `runStep` applies one step to both sides, whose states must then be equal. */
+/** `runStep` applies one step to the model and the store, whose states must then be equal. */
 function defineCommand(name, inputArbitrary, runStep) {
   return inputArbitrary.map(input => ({
     check: () => true,
@@ -78,14 +78,14 @@ function defineEntryCommand(name, inputArbitrary = fc.constant(undefined)) {
 }
 
 const commandArbitraries = [
-  defineCommand('logSet', fc.record(setFields), (model, app, set) => {
+  defineCommand('logSet', fc.record(setFieldArbitraries), (model, app, set) => {
     jest.setSystemTime(Date.now() + 60_000);
     const { id } = app.store.actions.logSet(set).entry;
     model.addEntry({ ...set, id, createdAt: new Date().toISOString() });
   }),
   defineCommand(
     'importEntries',
-    fc.array(fc.record(entryFields)),
+    fc.array(fc.record(entryFieldArbitraries)),
     (model, app, rows) => {
       const entries = rows.map(buildEntry);
       model.importEntries(entries);
@@ -94,7 +94,7 @@ const commandArbitraries = [
   ),
   defineEntryCommand(
     'updateEntry',
-    fc.record(entryFields, { requiredKeys: [] })
+    fc.record(entryFieldArbitraries, { requiredKeys: [] })
   ),
   defineEntryCommand('deleteEntry'),
   defineActionCommand('undoDeletions'),

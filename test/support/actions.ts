@@ -107,7 +107,7 @@ export function extractExerciseName(rowLabel) {
   return rowLabel.split(',')[0];
 }
 
-/** Returns what a screen reader says for each mounted list row with `hint`, from the top. */
+/** Returns the accessibility label of each mounted list row with `hint`, from the top. */
 export function getListRowLabels(hint) {
   return screen
     .queryAllByHintText(hint)

@@ -6,7 +6,7 @@ export async function renderSettings(options) {
   return { ...app, filePicker: app.device.filePicker };
 }
 
-export async function renderPreview(text, options) {
+export async function renderImportPreview(text, options) {
   const app = await renderSettings(options);
   app.filePicker.selectFile(text);
   await pressButton(/^Import from file/);

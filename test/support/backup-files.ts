@@ -5,7 +5,7 @@ import { planImport } from '@/features/backup/plan-import';
 import { runTask } from '@/features/backup/task';
 import { buildSettings } from './factories';
 
-export const HEADER = 'Date,Exercise,Weight,Unit,Reps';
+export const CSV_HEADER = 'Date,Exercise,Weight,Unit,Reps';
 
 /** Returns a CSV file with one row for each item, which overrides a valid row's cells. */
 export function buildCsv(...rows) {
@@ -19,23 +19,23 @@ export function buildCsv(...rows) {
     }) => `"${date}","${exercise}","${weight}","${unit}","${reps}"`
   );
 
-  return [HEADER, ...lines].join('\n');
+  return [CSV_HEADER, ...lines].join('\n');
 }
 
-export function exportText(format, state) {
+export function exportState(format, state) {
   return runTask(EXPORT_FORMATS[format].serialize(state));
 }
 
-export function parseText(text) {
+export function parseImportText(text) {
   return runTask(parseImportSource(text, buildSettings()));
 }
 
 /** Returns the plan for importing `text` into `log`, or the failure. */
-export async function planText(
+export async function planTextImport(
   text,
   { log = [], unit = null, dateOrder = null, now = '2026-12-31T18:00' } = {}
 ) {
-  const source = await parseText(text);
+  const source = await parseImportText(text);
   const options = {
     log,
     choices: { unit, dateOrder },
@@ -49,8 +49,8 @@ export async function planText(
 }
 
 /** Returns `field` of each entry that importing `text` adds. */
-export async function importField(field, text, options) {
-  const { addedEntries } = await planText(text, options);
+export async function getImportedValues(field, text, options) {
+  const { addedEntries } = await planTextImport(text, options);
 
   return addedEntries.map(entry => entry[field]);
 }

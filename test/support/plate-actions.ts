@@ -12,7 +12,7 @@ export async function enterWorkingWeight(text) {
   fillField(/^Working weight, /, text);
 }
 
-/** Returns what a screen reader says for each row that opens the plate sheet. */
+/** Returns the accessibility label of each row that opens the plate sheet. */
 export function getLoadRowLabels() {
   return screen
     .getAllByHintText('Shows the plates for this load')

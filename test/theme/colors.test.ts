@@ -28,7 +28,7 @@ const TEXT_PAIRS = [
 describe.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS]
-])('the %s theme', (_name, colors) => {
+])('the %s theme', (_title, colors) => {
   test.each(TEXT_PAIRS)(
     '%s on %s has a contrast of at least 4.5',
     (foreground, background) => {

@@ -130,7 +130,7 @@ test('the solver agrees with brute force', () => {
 });
 
 /** Takes as many pairs of each plate as fit in `hundredths`, heaviest first. */
-function loadGreedily(hundredths, plateSizes) {
+function selectPlatesGreedily(hundredths, plateSizes) {
   const plates = [];
   let remainder = hundredths;
 
@@ -153,7 +153,7 @@ test('the solver agrees with greedy loading on the standard plates', () => {
         const plateSizes = STANDARD_PLATES[unit];
         const increment = plateSizes.at(-1) * 200;
         const target = Math.max(0, Math.round((weight - barWeight) * 100));
-        const { remainder } = loadGreedily(target, plateSizes);
+        const { remainder } = selectPlatesGreedily(target, plateSizes);
         const nearest =
           target - remainder + (remainder > increment / 2 ? increment : 0);
 
@@ -161,7 +161,7 @@ test('the solver agrees with greedy loading on the standard plates', () => {
           calculatePlateLoad(weight, buildEquipment({ unit, barWeight }))
         ).toMatchObject({
           achieved: (Math.round(barWeight * 100) + nearest) / 100,
-          perSide: groupPlates(loadGreedily(nearest, plateSizes).plates)
+          perSide: groupPlates(selectPlatesGreedily(nearest, plateSizes).plates)
         });
       }
     ),

@@ -1,16 +1,20 @@
 import * as fc from 'fast-check';
 import { stateArbitrary } from '../../support/arbitraries';
-import { exportText, parseText, planText } from '../../support/backup-files';
+import {
+  exportState,
+  parseImportText,
+  planTextImport
+} from '../../support/backup-files';
 import { buildEntry, buildState } from '../../support/factories';
 
 test('a backup reproduces the entries and settings on an empty install', async () => {
   await fc.assert(
     fc.asyncProperty(stateArbitrary, async state => {
-      const text = await exportText('backup', state);
+      const text = await exportState('backup', state);
 
       expect({
-        settings: (await parseText(text)).settings,
-        entries: (await planText(text)).addedEntries
+        settings: (await parseImportText(text)).settings,
+        entries: (await planTextImport(text)).addedEntries
       }).toEqual(state);
     })
   );
@@ -18,7 +22,7 @@ test('a backup reproduces the entries and settings on an empty install', async (
 
 test('a backup with U+FFFD in a name can be restored', async () => {
   const entries = [buildEntry({ exercise: 'Squat \uFFFD' })];
-  const text = await exportText('backup', buildState({ entries }));
+  const text = await exportState('backup', buildState({ entries }));
 
-  expect((await planText(text)).addedEntries).toEqual(entries);
+  expect((await planTextImport(text)).addedEntries).toEqual(entries);
 });

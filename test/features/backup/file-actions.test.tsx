@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { serializeStoredFile } from '@/storage/stored-file';
 import { doubleTapButton, pressButton } from '../../support/actions';
-import { renderPreview, renderSettings } from '../../support/backup-actions';
-import { buildCsv, HEADER } from '../../support/backup-files';
+import {
+  renderImportPreview,
+  renderSettings
+} from '../../support/backup-actions';
+import { buildCsv, CSV_HEADER } from '../../support/backup-files';
 import { buildEntry, buildState } from '../../support/factories';
 
 const squat = buildEntry();
@@ -82,16 +85,16 @@ test.each([/^Save backup/, /^Import from file/])(
   }
 );
 
-describe('a refused file', () => {
+describe('a rejected file', () => {
   test.each([
     ['The file is empty', ' \n'],
     ['Columns not recognized', 'Datum,Name der Übung,Gewicht,Wiederh.\n'],
     ['The backup is damaged', backupText.slice(0, -10)],
     ['The backup needs a newer Chalkset', '{"version":2}'],
     ['The file is not UTF-8 text', buildCsv({ exercise: '\uFFFD\uFFFD' })],
-    [/quotation mark in row 2 is never closed/, `${HEADER}\n"2026`]
+    [/quotation mark in row 2 is never closed/, `${CSV_HEADER}\n"2026`]
   ])('shows "%s"', async (message, text) => {
-    await renderPreview(text);
+    await renderImportPreview(text);
 
     expect(screen.getByText(message)).toBeVisible();
   });
@@ -123,7 +126,7 @@ describe('a refused file', () => {
   });
 
   test('can be replaced with another', async () => {
-    const { filePicker } = await renderPreview('');
+    const { filePicker } = await renderImportPreview('');
     filePicker.selectFile(buildCsv({}));
 
     await pressButton('Choose another file');

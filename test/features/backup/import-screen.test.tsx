@@ -8,7 +8,7 @@ import {
   selectOption,
   swipeEntry
 } from '../../support/actions';
-import { renderPreview } from '../../support/backup-actions';
+import { renderImportPreview } from '../../support/backup-actions';
 import { buildCsv } from '../../support/backup-files';
 import {
   buildEntry,
@@ -38,7 +38,7 @@ describe('the preview', () => {
       { date: '2026-06-16' }
     );
 
-    await renderPreview(text, { entries: [squat] });
+    await renderImportPreview(text, { entries: [squat] });
 
     for (const label of [
       'Sets to add, 2, May 4, 2026 – May 20, 2026',
@@ -52,13 +52,13 @@ describe('the preview', () => {
   });
 
   test('disables Import until a missing unit is chosen', async () => {
-    await renderPreview(buildCsv({ unit: '' }));
+    await renderImportPreview(buildCsv({ unit: '' }));
 
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   });
 
   test('shows an example row in the chosen unit', async () => {
-    await renderPreview(buildCsv({ unit: '' }));
+    await renderImportPreview(buildCsv({ unit: '' }));
 
     await selectOption('lb');
 
@@ -66,7 +66,7 @@ describe('the preview', () => {
   });
 
   test('shows progress for a long file', async () => {
-    await renderPreview(longCsv);
+    await renderImportPreview(longCsv);
 
     expect(
       screen.getByRole('progressbar').props['aria-valuenow']
@@ -89,7 +89,7 @@ describe('the preview', () => {
 
 describe('Import', () => {
   test('adds the sets to the log in the chosen unit', async () => {
-    await renderPreview(buildCsv({ unit: '' }));
+    await renderImportPreview(buildCsv({ unit: '' }));
     await selectOption('lb');
 
     await pressButton('Import');
@@ -99,7 +99,7 @@ describe('Import', () => {
   });
 
   test('uses the chosen date order', async () => {
-    const { readStoredFile } = await renderPreview(
+    const { readStoredFile } = await renderImportPreview(
       buildCsv({ date: '03/04/2026 09:00' })
     );
     await selectOption('Mar 4, 2026');
@@ -112,7 +112,7 @@ describe('Import', () => {
   });
 
   test('announces its result', async () => {
-    await renderPreview(buildCsv({}, {}));
+    await renderImportPreview(buildCsv({}, {}));
 
     await pressButton('Import');
 
@@ -122,7 +122,7 @@ describe('Import', () => {
   });
 
   test('gives each set its own 21-character id', async () => {
-    const { readStoredFile } = await renderPreview(longCsv);
+    const { readStoredFile } = await renderImportPreview(longCsv);
     await screen.findByLabelText(/^Sets to add/);
 
     await pressButton('Import');
@@ -132,7 +132,7 @@ describe('Import', () => {
   });
 
   test('adds the sets once on a double tap', async () => {
-    const { readStoredFile } = await renderPreview(buildCsv({}));
+    const { readStoredFile } = await renderImportPreview(buildCsv({}));
 
     await doubleTapButton('Import');
 
@@ -140,7 +140,7 @@ describe('Import', () => {
   });
 
   test('restores a backup with its settings on an empty install', async () => {
-    const { readStoredFile } = await renderPreview(backupText);
+    const { readStoredFile } = await renderImportPreview(backupText);
 
     await pressButton('Import');
 
@@ -148,7 +148,7 @@ describe('Import', () => {
   });
 
   test('keeps the current settings by default when the log has entries', async () => {
-    const { readStoredFile } = await renderPreview(backupText, {
+    const { readStoredFile } = await renderImportPreview(backupText, {
       entries: [squat]
     });
 
@@ -162,7 +162,7 @@ describe('Import', () => {
 });
 
 test('Undo import reverts the entries and the settings', async () => {
-  const { readStoredFile } = await renderPreview(backupText, {
+  const { readStoredFile } = await renderImportPreview(backupText, {
     entries: [squat]
   });
   const initialFile = await readStoredFile();
@@ -175,7 +175,7 @@ test('Undo import reverts the entries and the settings', async () => {
 });
 
 test('Undo import confirms in the language that it restores', async () => {
-  await renderPreview(
+  await renderImportPreview(
     serializeStoredFile(buildState({ settings: { language: 'uk' } }))
   );
   await pressButton('Import');
@@ -186,7 +186,9 @@ test('Undo import confirms in the language that it restores', async () => {
 });
 
 test('leaving the screen while a long file is read changes nothing', async () => {
-  const { readStoredFile } = await renderPreview(longCsv, { entries: [squat] });
+  const { readStoredFile } = await renderImportPreview(longCsv, {
+    entries: [squat]
+  });
 
   fireEvent(screen.getByRole('progressbar'), 'dismissed', {
     nativeEvent: { dismissCount: 1 }

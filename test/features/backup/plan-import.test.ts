@@ -1,5 +1,10 @@
+import {
+  buildCsv,
+  exportState,
+  getImportedValues,
+  planTextImport
+} from '../../support/backup-files';
 import { buildEntry, buildState } from '../../support/factories';
-import { buildCsv, exportText, importField, planText } from './import-helpers';
 
 const squat = buildEntry({ createdAt: '2026-06-15T10:00:42.500' });
 const LONG_NAME = 'Single Arm Overhead Triceps Extension (Cable)';
@@ -14,13 +19,13 @@ describe('matching CSV rows', () => {
     [{ reps: 6 }, 0],
     [{ date: '2026-06-15 10:01' }, 0]
   ])('a row with %j matches %d entries', async (row, expectedCount) => {
-    const plan = await planText(buildCsv(row), { log: [squat] });
+    const plan = await planTextImport(buildCsv(row), { log: [squat] });
 
     expect(plan.duplicateCount).toBe(expectedCount);
   });
 
   test('identical rows beyond those in the log are added', async () => {
-    const plan = await planText(buildCsv({}, {}, {}), { log: [squat] });
+    const plan = await planTextImport(buildCsv({}, {}, {}), { log: [squat] });
 
     expect(plan.addedEntries).toHaveLength(2);
   });
@@ -29,11 +34,13 @@ describe('matching CSV rows', () => {
     ['identical rows', [{ date: '2026-06-01' }, { date: '2026-06-01' }]],
     ['a truncated name', [{ date: '2026-06-01', exercise: LONG_NAME }]],
     ['today’s date, first imported before noon', [{ date: '2026-06-15' }]]
-  ])('a second import of %s adds nothing', async (_name, rows) => {
+  ])('a second import of %s adds nothing', async (_title, rows) => {
     const text = buildCsv(...rows);
-    const { addedEntries } = await planText(text, { now: '2026-06-15T08:00' });
+    const { addedEntries } = await planTextImport(text, {
+      now: '2026-06-15T08:00'
+    });
 
-    expect(await planText(text, { log: addedEntries })).toMatchObject({
+    expect(await planTextImport(text, { log: addedEntries })).toMatchObject({
       addedEntries: [],
       duplicateCount: rows.length
     });
@@ -48,16 +55,16 @@ test('entries are ordered by time, and equal times keep the file’s order', asy
     { date: '2026-06-01', reps: 1 }
   );
 
-  expect(await importField('reps', text)).toEqual([2, 1, 4, 3]);
+  expect(await getImportedValues('reps', text)).toEqual([2, 1, 4, 3]);
 });
 
 describe('names', () => {
   test('a name takes the spelling in the log', async () => {
     const text = buildCsv({ exercise: 'SQUAT', reps: 3 });
 
-    expect(await importField('exercise', text, { log: [squat] })).toEqual([
-      'Squat'
-    ]);
+    expect(await getImportedValues('exercise', text, { log: [squat] })).toEqual(
+      ['Squat']
+    );
   });
 
   test('a new name takes its first spelling in the file', async () => {
@@ -66,14 +73,14 @@ describe('names', () => {
       { exercise: 'hip thrust' }
     );
 
-    expect(await importField('exercise', text)).toEqual([
+    expect(await getImportedValues('exercise', text)).toEqual([
       'Hip Thrust',
       'Hip Thrust'
     ]);
   });
 
   test('a truncated name is counted once', async () => {
-    const plan = await planText(
+    const plan = await planTextImport(
       buildCsv({ exercise: LONG_NAME }, { exercise: LONG_NAME }, {})
     );
 
@@ -83,10 +90,10 @@ describe('names', () => {
 
 describe('a backup', () => {
   test('does not replace an entry that was edited since', async () => {
-    const text = await exportText('backup', buildState({ entries: [squat] }));
+    const text = await exportState('backup', buildState({ entries: [squat] }));
 
     expect(
-      await planText(text, { log: [{ ...squat, reps: 3 }] })
+      await planTextImport(text, { log: [{ ...squat, reps: 3 }] })
     ).toMatchObject({
       addedEntries: [],
       duplicateCount: 1
@@ -95,11 +102,11 @@ describe('a backup', () => {
 
   test('takes the spelling in the log', async () => {
     const entries = [buildEntry({ exercise: 'squat' })];
-    const text = await exportText('backup', buildState({ entries }));
+    const text = await exportState('backup', buildState({ entries }));
 
-    expect(await importField('exercise', text, { log: [squat] })).toEqual([
-      'Squat'
-    ]);
+    expect(await getImportedValues('exercise', text, { log: [squat] })).toEqual(
+      ['Squat']
+    );
   });
 });
 
@@ -111,7 +118,7 @@ test.each([
   async (entryCount, expectedResult) => {
     const log = Array(entryCount).fill(squat);
 
-    expect(await planText(buildCsv({ reps: 3 }), { log })).toMatchObject(
+    expect(await planTextImport(buildCsv({ reps: 3 }), { log })).toMatchObject(
       expectedResult
     );
   }

@@ -110,7 +110,7 @@ describe('Undo', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
   });
 
-  test('is withdrawn by "Delete all"', async () => {
+  test('is unavailable after "Delete all"', async () => {
     await renderTab('Log', { entries });
     await swipeEntry(bench);
 

@@ -28,7 +28,7 @@ async function openSquatEditor(settings) {
   return app;
 }
 
-function pickValue(label, localTime) {
+function pickDateTime(label, localTime) {
   fireEvent(screen.getByLabelText(label), 'change', new Date(localTime));
 }
 
@@ -116,7 +116,7 @@ describe('date and time', () => {
   test('a new date keeps the time of day', async () => {
     const { readStoredFile } = await openSquatEditor();
 
-    pickValue('Date', '2026-01-31T00:00');
+    pickDateTime('Date', '2026-01-31T00:00');
     await pressButton('Save');
 
     expect(new Date((await readStoredFile()).entries[0].createdAt)).toEqual(
@@ -127,7 +127,7 @@ describe('date and time', () => {
   test('a new time reorders the list', async () => {
     await openSquatEditor();
 
-    pickValue('Time', '2026-06-15T08:15');
+    pickDateTime('Time', '2026-06-15T08:15');
     await pressButton('Save');
 
     expect(getEntryRowLabels()).toEqual([
@@ -139,7 +139,7 @@ describe('date and time', () => {
   test('confirming the same time keeps the seconds', async () => {
     const { readStoredFile } = await openSquatEditor();
 
-    pickValue('Time', '2026-06-14T19:30');
+    pickDateTime('Time', '2026-06-14T19:30');
     await pressButton('Save');
 
     expect((await readStoredFile()).entries[1]).toEqual(squat);
@@ -148,7 +148,7 @@ describe('date and time', () => {
   test('a future time is rejected', async () => {
     await openSquatEditor();
 
-    pickValue('Date', '2026-06-15T00:00');
+    pickDateTime('Date', '2026-06-15T00:00');
 
     expect(
       screen.getByText('The date and time cannot be in the future')

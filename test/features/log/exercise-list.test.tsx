@@ -42,7 +42,7 @@ const entries = [
   })
 ];
 
-function searchFor(query) {
+function searchExercises(query) {
   fireEvent(screen.getByLabelText('Search'), 'focus');
   fillField('Search', query);
 }
@@ -88,7 +88,7 @@ test('search matches a part of the name, ignoring case and outer spaces', async 
   await renderApp({ entries });
   await openExerciseList();
 
-  searchFor(' PRES ');
+  searchExercises(' PRES ');
 
   expect(getListedNames()).toEqual(['Bench Press']);
 });
@@ -101,7 +101,7 @@ test('search finds the last of 189 exercises', async () => {
   });
   await openExerciseList();
 
-  searchFor('lift 0');
+  searchExercises('lift 0');
 
   expect(getListedNames()).toEqual(['Lift 0']);
 });
@@ -121,7 +121,7 @@ test('a search without results says so', async () => {
   await renderApp({ entries });
   await openExerciseList();
 
-  searchFor('snatch');
+  searchExercises('snatch');
 
   expect(screen.getByText('No exercises found')).toBeVisible();
 });
@@ -131,7 +131,7 @@ test('the search field stays mounted, and so keeps its focus, while the results 
   await openExerciseList();
   const field = screen.getByLabelText('Search');
 
-  searchFor('snatch');
+  searchExercises('snatch');
   fillField('Search', 's');
 
   expect(field).toBeOnTheScreen();
@@ -141,7 +141,7 @@ test('an open search hides the stats, to fit its results above the keyboard', as
   await renderApp({ entries });
   await openExerciseList();
 
-  searchFor('');
+  searchExercises('');
 
   expect(screen.queryByText('Total volume')).toBeNull();
 });
@@ -149,7 +149,7 @@ test('an open search hides the stats, to fit its results above the keyboard', as
 test('closing the search restores the stats and the whole list', async () => {
   await renderApp({ entries });
   await openExerciseList();
-  searchFor('squat');
+  searchExercises('squat');
 
   await pressButton('Close search');
 

@@ -40,7 +40,7 @@ test.each([
   ['a new exercise', { exercise: 'Deadlift', weight: '180' }, 'Saved']
 ])(
   'saving %s (%j) after 100 kg × 1 shows "%s"',
-  async (_case, set, expectedText) => {
+  async (_title, set, expectedText) => {
     await renderApp({ entries: buildDailySingles([100]) });
 
     await saveSet(set);

@@ -11,7 +11,7 @@ import {
 } from '../../support/plate-actions';
 import { renderApp } from '../../support/render-app';
 
-async function estimateSet({ weight = '100', reps = '5', settings } = {}) {
+async function renderEstimate({ weight = '100', reps = '5', settings } = {}) {
   await renderApp({ settings });
   enterSet({ weight, reps });
 }
@@ -37,7 +37,7 @@ test('all six rows are disabled without an estimate', async () => {
 });
 
 test('the percentages run from 100% to 50% in steps of 5', async () => {
-  await estimateSet({ weight: '200', reps: '1' });
+  await renderEstimate({ weight: '200', reps: '1' });
 
   await selectOption('Percentages');
 
@@ -49,7 +49,7 @@ test('the percentages run from 100% to 50% in steps of 5', async () => {
 });
 
 test('a row opens the plates of its nearest achievable load', async () => {
-  await estimateSet();
+  await renderEstimate();
 
   await pressButton('2 reps, 109.5 kg');
 
@@ -63,7 +63,7 @@ test.each([
   ['kg', '8 reps, 91.5 kg', '92.5'],
   ['lb', '8 reps, 91 lb', '90']
 ])('in %s, the row "%s" opens Warm-up on %s', async (unit, row, expected) => {
-  await estimateSet({ settings: { unit } });
+  await renderEstimate({ settings: { unit } });
 
   await sendRowToWarmup(row);
 
@@ -71,7 +71,7 @@ test.each([
 });
 
 test('sending the same row again replaces an edited working weight', async () => {
-  await estimateSet();
+  await renderEstimate();
   await sendRowToWarmup(/^2 reps/);
   await enterWorkingWeight('60');
 
@@ -82,7 +82,7 @@ test('sending the same row again replaces an edited working weight', async () =>
 });
 
 test('returning to Warm-up by its tab keeps an edited working weight', async () => {
-  await estimateSet();
+  await renderEstimate();
   await sendRowToWarmup(/^2 reps/);
   await enterWorkingWeight('60');
 
@@ -93,7 +93,7 @@ test('returning to Warm-up by its tab keeps an edited working weight', async () 
 });
 
 test('a row above the input limit gives a ramp without an error', async () => {
-  await estimateSet({ weight: '1000', reps: '12' });
+  await renderEstimate({ weight: '1000', reps: '12' });
   await selectOption('Percentages');
 
   await sendRowToWarmup('100%, 1,420 kg');

@@ -34,7 +34,7 @@ test('any stack fits on the sleeve with its collar', () => {
   );
 });
 
-test('each plate size has room for a label', () => {
+test('each plate group is at least as wide as a label', () => {
   fc.assert(
     fc.property(layoutArbitrary, ({ groups }) => {
       expect(

@@ -8,7 +8,7 @@ import {
 import { buildInventory } from '../../support/equipment';
 import { expectLoad } from '../../support/plate-actions';
 
-async function addPlates(plates, settings) {
+async function renderLoadedBar(plates, settings) {
   await renderTab('Plates', { settings });
   await selectOption('Add up plates');
 
@@ -18,14 +18,14 @@ async function addPlates(plates, settings) {
 }
 
 test('the total is shown in both units', async () => {
-  await addPlates([20, 20]);
+  await renderLoadedBar([20, 20]);
 
   expectLoad('100 kg');
   expect(screen.getByText('220.5 lb')).toBeVisible();
 });
 
 test('pressing a loaded plate takes off one pair', async () => {
-  await addPlates([20, 5, 20]);
+  await renderLoadedBar([20, 5, 20]);
 
   await pressButton('2 × 20 kg, take one off');
 
@@ -33,13 +33,13 @@ test('pressing a loaded plate takes off one pair', async () => {
 });
 
 test('the total includes the collars', async () => {
-  await addPlates([20], { collarKg: 2.5 });
+  await renderLoadedBar([20], { collarKg: 2.5 });
 
   expectLoad('65 kg');
 });
 
 test('clearing leaves the bar without plates or collars', async () => {
-  await addPlates([20, 5], { collarKg: 2.5 });
+  await renderLoadedBar([20, 5], { collarKg: 2.5 });
 
   await pressButton('Clear the bar');
 
@@ -47,7 +47,7 @@ test('clearing leaves the bar without plates or collars', async () => {
 });
 
 test('a size is disabled once all of its pairs are on the bar', async () => {
-  await addPlates([20], { inventoryKg: buildInventory('kg', { 20: 1 }) });
+  await renderLoadedBar([20], { inventoryKg: buildInventory('kg', { 20: 1 }) });
 
   expect(
     screen.getByRole('button', { name: /^Add .* per side/ })
@@ -55,13 +55,13 @@ test('a size is disabled once all of its pairs are on the bar', async () => {
 });
 
 test('an empty inventory says where to add plates', async () => {
-  await addPlates([], { inventoryKg: buildInventory('kg', {}) });
+  await renderLoadedBar([], { inventoryKg: buildInventory('kg', {}) });
 
   expect(screen.getByText(/^You have no plates yet/)).toBeVisible();
 });
 
 test('a unit switch does not read kg plates as lb plates', async () => {
-  await addPlates([25]);
+  await renderLoadedBar([25]);
 
   await switchUnit('lb', 'Plates');
 

@@ -143,7 +143,7 @@ describe('the chart', () => {
     ['decrement', /^May 20, 2026, 120\skg/],
     ['increment', /^Jun 10, 2026, 112\.5\skg/]
   ])(
-    'answers a screen reader’s %s on the last day with %s',
+    'after the accessibility action "%s" on the last day, has the value %s',
     async (actionName, text) => {
       await renderProgress('Squat', { entries });
 

@@ -82,7 +82,7 @@ test('renaming asks before merging into an existing name', async () => {
   ).toBeVisible();
 });
 
-test('renaming changes nothing when the merge is canceled', async () => {
+test('renaming changes nothing when the merge is cancelled', async () => {
   const app = await renderProgress('Squat', { entries });
   await saveName('bench');
 

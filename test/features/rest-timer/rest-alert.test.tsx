@@ -104,7 +104,7 @@ describe('a countdown of 1 minute', () => {
     expect(countRestHaptics(device)).toBe(0);
   });
 
-  test('does not alert when a deletion uncovers an older, finished rest', async () => {
+  test('does not alert for the previous set when the newest set is deleted', async () => {
     const entries = [buildRecentEntry(60), buildRecentEntry(5)];
     const { device } = await renderTab('Log', {
       settings: { restSeconds },

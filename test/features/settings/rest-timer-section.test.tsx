@@ -34,7 +34,7 @@ describe('the rest duration', () => {
     ['shortened', 90, 'Decrease rest duration']
   ])(
     'does not alert when it is %s after the new end',
-    async (_case, restSeconds, buttonName) => {
+    async (_title, restSeconds, buttonName) => {
       const { device } = await renderRest({ restSeconds, elapsedSeconds: 61 });
       await openTab('Settings');
 
@@ -57,7 +57,7 @@ describe('the rest duration', () => {
     expect(countRestHaptics(device)).toBe(1);
   });
 
-  test('releases the screen when it is turned off', async () => {
+  test('stops keeping the screen awake when it is turned off', async () => {
     const { device } = await renderRest({ restSeconds: 60 });
     await openTab('Settings');
 

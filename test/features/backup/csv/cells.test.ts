@@ -3,9 +3,9 @@ import { uk } from 'date-fns/locale/uk';
 import { convertWeight } from '@/domain/units';
 import {
   buildCsv,
-  importField,
-  parseText,
-  planText
+  getImportedValues,
+  parseImportText,
+  planTextImport
 } from '../../../support/backup-files';
 import { createTimestamp } from '../../../support/factories';
 
@@ -28,7 +28,7 @@ describe('dates', () => {
     ['2/17/26 7:20:45 PM', '2026-02-17T19:20:45'],
     ['2026-03-29', '2026-03-29T12:00']
   ])('%s is %s', async (date, expectedTime) => {
-    expect(await importField('createdAt', buildCsv({ date }))).toEqual([
+    expect(await getImportedValues('createdAt', buildCsv({ date }))).toEqual([
       createTimestamp(expectedTime)
     ]);
   });
@@ -42,7 +42,7 @@ describe('dates', () => {
       date: format(day, 'd MMM yyyy', { locale: uk })
     }));
 
-    expect(await importField('createdAt', buildCsv(...rows))).toEqual(
+    expect(await getImportedValues('createdAt', buildCsv(...rows))).toEqual(
       days.map(day => day.toISOString())
     );
   });
@@ -55,31 +55,31 @@ describe('dates', () => {
     async (date, expectedTime) => {
       const text = buildCsv({ date: '03/04/2026' }, { date });
 
-      expect((await importField('createdAt', text))[0]).toBe(
+      expect((await getImportedValues('createdAt', text))[0]).toBe(
         createTimestamp(expectedTime)
       );
     }
   );
 
-  test('the order stays open when no date decides it', async () => {
-    const table = await parseText(
+  test('the date order is ambiguous when no day is above 12', async () => {
+    const table = await parseImportText(
       buildCsv({ date: '03.03.2026' }, { date: '03.04.2026' })
     );
 
     expect(table.ambiguousDateRow.date).toBe('03.04.2026');
   });
 
-  test('a file with both orders is refused', async () => {
+  test('a file with both orders is rejected', async () => {
     const text = buildCsv({ date: '25/03/2026' }, { date: '03/26/2026' });
 
-    expect((await planText(text)).reason).toBe('mixedDateOrder');
+    expect((await planTextImport(text)).reason).toBe('mixedDateOrder');
   });
 
   test('today’s date without a time is not in the future before noon', async () => {
     const text = buildCsv({ date: '2026-06-15' });
 
     expect(
-      await importField('createdAt', text, { now: '2026-06-15T08:00' })
+      await getImportedValues('createdAt', text, { now: '2026-06-15T08:00' })
     ).toEqual([createTimestamp('2026-06-15T00:00')]);
   });
 });
@@ -99,7 +99,7 @@ describe('weights', () => {
   ])('the first of %j is %d', async (weights, expectedWeight) => {
     const text = buildCsv(...weights.map(weight => ({ weight, unit: 'lb' })));
 
-    expect((await importField('weightKg', text))[0]).toBe(
+    expect((await getImportedValues('weightKg', text))[0]).toBe(
       convertWeight(expectedWeight, 'lb', 'kg')
     );
   });
@@ -129,7 +129,7 @@ test.each([
   [{ date: '2026-12-31 18:01' }, 'futureDate'],
   [{ date: '2027-01-01' }, 'futureDate']
 ])('a row with %j is skipped as %s', async (row, reason) => {
-  expect(await planText(buildCsv(row))).toMatchObject({
+  expect(await planTextImport(buildCsv(row))).toMatchObject({
     addedEntries: [],
     skippedRows: [{ reason, count: 1, firstRowNumber: 2 }]
   });

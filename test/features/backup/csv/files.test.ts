@@ -1,11 +1,11 @@
 import { convertWeight } from '@/domain/units';
 import {
   buildCsv,
-  HEADER,
-  importField,
+  CSV_HEADER,
+  getImportedValues,
   omitIds,
-  parseText,
-  planText
+  parseImportText,
+  planTextImport
 } from '../../../support/backup-files';
 import { buildEntry } from '../../../support/factories';
 
@@ -49,10 +49,10 @@ describe('other apps', () => {
       'Date,Exercise,Weight (lbs),Weight (kg),Reps\n2026-02-17,Тяга,181.88,82.5,6',
       'kg'
     ]
-  ])('reads %s', async (_name, text, unit) => {
+  ])('reads %s', async (_title, text, unit) => {
     const weightKg = convertWeight(82.5, unit, 'kg');
 
-    const { addedEntries } = await planText(text);
+    const { addedEntries } = await planTextImport(text);
 
     expect(omitIds(addedEntries)).toEqual(
       omitIds([buildEntry({ ...SET, weightKg, createdAt: '2026-02-17T12:00' })])
@@ -60,15 +60,17 @@ describe('other apps', () => {
   });
 
   test('the example for a missing unit is the first row with a weight', async () => {
-    const table = await parseText(
+    const table = await parseImportText(
       buildCsv({ weight: 0, unit: '' }, { weight: 135, unit: '' })
     );
 
     expect(table.unitlessRow.weight).toBe('135');
   });
 
-  test('a totals row does not raise the unit question', async () => {
-    const table = await parseText(buildCsv({}, { date: 'Total', unit: '' }));
+  test('a totals row does not count as a row without a unit', async () => {
+    const table = await parseImportText(
+      buildCsv({}, { date: 'Total', unit: '' })
+    );
 
     expect(table).toMatchObject({ kind: 'csv', unitlessRow: undefined });
   });
@@ -76,7 +78,7 @@ describe('other apps', () => {
   test('the chosen unit applies only to rows without one', async () => {
     const text = buildCsv({ unit: 'kg' }, { unit: '' });
 
-    expect(await importField('weightKg', text, { unit: 'lb' })).toEqual([
+    expect(await getImportedValues('weightKg', text, { unit: 'lb' })).toEqual([
       100,
       convertWeight(100, 'lb', 'kg')
     ]);
@@ -84,17 +86,17 @@ describe('other apps', () => {
 });
 
 test.each([
-  ['semicolons', `${HEADER}\n${ROW}`.replaceAll(',', ';')],
-  ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+  ['semicolons', `${CSV_HEADER}\n${ROW}`.replaceAll(',', ';')],
+  ['tabs', `${CSV_HEADER}\n${ROW}`.replaceAll(',', '\t')],
   [
     'decimal commas',
-    `${HEADER}\n${ROW}`.replaceAll(',', ';').replace('.', ',')
+    `${CSV_HEADER}\n${ROW}`.replaceAll(',', ';').replace('.', ',')
   ],
-  ['a byte order mark', `\uFEFF${HEADER}\n${ROW}`],
-  ['CRLF', `${HEADER}\r\n${ROW}\r\n`],
-  ['CRLF after a quoted cell', `${HEADER},Note\r\n${ROW},"a, b"\r\n`],
-  ['CR', `${HEADER}\r${ROW}\r`],
-  ['mixed line ends', `${HEADER}\r\n${ROW}\n\r\n`],
+  ['a byte order mark', `\uFEFF${CSV_HEADER}\n${ROW}`],
+  ['CRLF', `${CSV_HEADER}\r\n${ROW}\r\n`],
+  ['CRLF after a quoted cell', `${CSV_HEADER},Note\r\n${ROW},"a, b"\r\n`],
+  ['CR', `${CSV_HEADER}\r${ROW}\r`],
+  ['mixed line ends', `${CSV_HEADER}\r\n${ROW}\n\r\n`],
   [
     'another header case and spacing',
     ` DATE ,exercise,WEIGHT,unit, Reps\n${ROW}`
@@ -103,13 +105,16 @@ test.each([
     'reordered columns',
     'Reps,Unit,Weight,Exercise,Date\n6,kg,82.5,Тяга,2026-02-17 19:20'
   ],
-  ['empty rows', `${HEADER}\n\n  \n${ROW}\n,,,,\n`],
-  ['a title above the header', `Training; 2026; winter\n\n${HEADER}\n${ROW}`],
-  ['omitted trailing cells', `${HEADER},Note,RPE\n${ROW}\n`],
-  ['a line break in a note', `${HEADER},Note\n${ROW},"first\nsecond"`],
-  ['an unescaped quote in a note', `${HEADER},Note\n${ROW},"2" deficit"\n`]
-])('a file with %s gives the same entry', async (_name, text) => {
-  const { addedEntries, skippedRows } = await planText(text);
+  ['empty rows', `${CSV_HEADER}\n\n  \n${ROW}\n,,,,\n`],
+  [
+    'a title above the header',
+    `Training; 2026; winter\n\n${CSV_HEADER}\n${ROW}`
+  ],
+  ['omitted trailing cells', `${CSV_HEADER},Note,RPE\n${ROW}\n`],
+  ['a line break in a note', `${CSV_HEADER},Note\n${ROW},"first\nsecond"`],
+  ['an unescaped quote in a note', `${CSV_HEADER},Note\n${ROW},"2" deficit"\n`]
+])('a file with %s gives the same entry', async (_title, text) => {
+  const { addedEntries, skippedRows } = await planTextImport(text);
 
   expect(omitIds(addedEntries)).toEqual(
     omitIds([buildEntry({ ...SET, createdAt: '2026-02-17T19:20' })])
@@ -122,9 +127,9 @@ test.each([
     'an unquoted decimal comma',
     'Date,Exercise,Weight (kg),Reps,Note\n2026-02-17,Row,82,5,6,\n'
   ],
-  ['a truncated last row', `${HEADER},Note\n2026-02-17,Row,80,kg,1`]
-])('%s is reported instead of misread', async (_name, text) => {
-  expect(await planText(text)).toMatchObject({
+  ['a truncated last row', `${CSV_HEADER},Note\n2026-02-17,Row,80,kg,1`]
+])('%s is reported instead of misread', async (_title, text) => {
+  expect(await planTextImport(text)).toMatchObject({
     addedEntries: [],
     skippedRows: [{ reason: 'malformed', count: 1 }]
   });
@@ -132,35 +137,32 @@ test.each([
 
 describe('a file of several chunks', () => {
   const rows = `${ROW},"a note that\r\nhas two lines"\r\n`.repeat(6000);
-  const text = `${HEADER},Note\r\n${rows}2026-02-17,Dip,0,kg,8,\r\n`;
+  const text = `${CSV_HEADER},Note\r\n${rows}2026-02-17,Dip,0,kg,8,\r\n`;
 
   test('loses no row at a chunk boundary', async () => {
-    expect((await planText(text)).addedEntries).toHaveLength(6000);
+    expect((await planTextImport(text)).addedEntries).toHaveLength(6000);
   });
 
   test('numbers its rows as a spreadsheet does', async () => {
-    expect((await planText(text)).skippedRows).toEqual([
+    expect((await planTextImport(text)).skippedRows).toEqual([
       { reason: 'noWeight', count: 1, firstRowNumber: 6002 }
     ]);
   });
 });
 
 test.each([
-  ['is never closed', `${HEADER}\n${ROW}\n"${ROW}\n${ROW}\n`],
+  ['is never closed', `${CSV_HEADER}\n${ROW}\n"${ROW}\n${ROW}\n`],
   [
     'is closed in a later row',
-    `${HEADER},Note\n${ROW},\n${ROW},"2\n${ROW},"a"\n`
+    `${CSV_HEADER},Note\n${ROW},\n${ROW},"2\n${ROW},"a"\n`
   ]
-])(
-  'a quote that %s refuses the file and names the row',
-  async (_name, text) => {
-    expect(await planText(text)).toEqual({
-      kind: 'failure',
-      reason: 'unclosedQuote',
-      rowNumber: 3
-    });
-  }
-);
+])('a quote that %s is a failure with its row number', async (_title, text) => {
+  expect(await planTextImport(text)).toEqual({
+    kind: 'failure',
+    reason: 'unclosedQuote',
+    rowNumber: 3
+  });
+});
 
 test.each([
   [
@@ -168,6 +170,6 @@ test.each([
     Buffer.from(buildCsv({ exercise: '\xc6\xe8\xec' }), 'latin1')
   ],
   ['UTF-16', Buffer.from(buildCsv({}), 'utf16le')]
-])('%s text is refused', async (_name, bytes) => {
-  expect((await planText(bytes.toString('utf8'))).reason).toBe('notUtf8');
+])('%s text is rejected', async (_title, bytes) => {
+  expect((await planTextImport(bytes.toString('utf8'))).reason).toBe('notUtf8');
 });

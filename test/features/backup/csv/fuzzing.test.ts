@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { unparse } from 'papaparse';
 import { parseStoredFile, serializeStoredFile } from '@/storage/stored-file';
-import { HEADER, planText } from '../../../support/backup-files';
+import { CSV_HEADER, planTextImport } from '../../../support/backup-files';
 import { buildState } from '../../../support/factories';
 import {
   applyMutation,
   createMutationArbitrary
 } from '../../../support/text-mutation';
 
-const OPTIONS = { unit: 'lb', dateOrder: 'monthFirst' };
-const COLUMN_NAMES = [...HEADER.split(','), 'Chalkset Timestamp'];
+const IMPORT_CHOICES = { unit: 'lb', dateOrder: 'monthFirst' };
+const COLUMN_NAMES = [...CSV_HEADER.split(','), 'Chalkset Timestamp'];
 
 /** Mostly `validCell`, so that a row often has a single unusual cell. */
 function createCellArbitrary(validCell, pattern) {
@@ -53,7 +53,7 @@ const mutatedTextArbitrary = fc
 test('any text gives a plan or a failure', async () => {
   const textArbitrary = fc
     .tuple(
-      fc.constantFrom('', '{', `${HEADER}\n`),
+      fc.constantFrom('', '{', `${CSV_HEADER}\n`),
       fc.string({ unit: 'binary' })
     )
     .map(parts => parts.join(''));
@@ -61,16 +61,16 @@ test('any text gives a plan or a failure', async () => {
   await fc.assert(
     fc.asyncProperty(textArbitrary, async text => {
       expect(['plan', 'failure']).toContain(
-        (await planText(text, OPTIONS)).kind
+        (await planTextImport(text, IMPORT_CHOICES)).kind
       );
     })
   );
 });
 
-test('every entry accepted from a damaged file can be stored and loaded', async () => {
+test('every entry accepted from a mutated file can be stored and loaded', async () => {
   await fc.assert(
     fc.asyncProperty(mutatedTextArbitrary, async text => {
-      const { addedEntries = [] } = await planText(text, OPTIONS);
+      const { addedEntries = [] } = await planTextImport(text, IMPORT_CHOICES);
       fc.pre(addedEntries.length > 0);
       const state = buildState({ entries: addedEntries });
 
@@ -88,7 +88,7 @@ test('every entry accepted from a damaged file can be stored and loaded', async 
 test('every row is either added or counted as skipped', async () => {
   await fc.assert(
     fc.asyncProperty(rowsArbitrary, async rows => {
-      const plan = await planText(serializeRows(rows), OPTIONS);
+      const plan = await planTextImport(serializeRows(rows), IMPORT_CHOICES);
       fc.pre(plan.kind === 'plan');
       const skippedCount = plan.skippedRows.reduce(
         (sum, { count }) => sum + count,

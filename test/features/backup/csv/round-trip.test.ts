@@ -4,11 +4,11 @@ import { resolveExerciseName } from '@/domain/exercises';
 import { convertWeight } from '@/domain/units';
 import { stateArbitrary } from '../../../support/arbitraries';
 import {
-  exportText,
-  importField,
+  exportState,
+  getImportedValues,
   omitIds,
-  parseText,
-  planText
+  parseImportText,
+  planTextImport
 } from '../../../support/backup-files';
 import {
   buildEntry,
@@ -26,7 +26,7 @@ const appStateArbitrary = stateArbitrary.map(({ settings, entries }) => ({
 }));
 
 function exportEntry(fields, settings) {
-  return exportText(
+  return exportState(
     'csv',
     buildState({ settings, entries: [buildEntry(fields)] })
   );
@@ -35,7 +35,9 @@ function exportEntry(fields, settings) {
 test('a CSV preserves every name, weight, rep count and time', async () => {
   await fc.assert(
     fc.asyncProperty(appStateArbitrary, async state => {
-      const { addedEntries } = await planText(await exportText('csv', state));
+      const { addedEntries } = await planTextImport(
+        await exportState('csv', state)
+      );
 
       expect(omitIds(addedEntries)).toEqual(omitIds(state.entries));
     })
@@ -45,9 +47,9 @@ test('a CSV preserves every name, weight, rep count and time', async () => {
 test('a log’s own CSV adds nothing to it', async () => {
   await fc.assert(
     fc.asyncProperty(stateArbitrary, async state => {
-      const text = await exportText('csv', state);
+      const text = await exportState('csv', state);
 
-      expect(await planText(text, { log: state.entries })).toMatchObject({
+      expect(await planTextImport(text, { log: state.entries })).toMatchObject({
         addedEntries: [],
         duplicateCount: state.entries.length
       });
@@ -57,7 +59,7 @@ test('a log’s own CSV adds nothing to it', async () => {
 
 test.each([1.125, 100 / 3])('a CSV preserves %d kg', async weightKg => {
   expect(
-    await importField('weightKg', await exportEntry({ weightKg }))
+    await getImportedValues('weightKg', await exportEntry({ weightKg }))
   ).toEqual([weightKg]);
 });
 
@@ -65,7 +67,7 @@ test.each(['2025-10-26T00:30:00.000Z', '2025-10-26T01:30:00.000Z'])(
   'a CSV preserves %s, in the repeated daylight-saving hour',
   async createdAt => {
     expect(
-      await importField('createdAt', await exportEntry({ createdAt }))
+      await getImportedValues('createdAt', await exportEntry({ createdAt }))
     ).toEqual([createdAt]);
   }
 );
@@ -115,7 +117,7 @@ describe.each([
 
   test('is imported unchanged', async () => {
     expect(
-      await importField('exercise', await exportEntry({ exercise }))
+      await getImportedValues('exercise', await exportEntry({ exercise }))
     ).toEqual([exercise]);
   });
 });
@@ -127,7 +129,7 @@ test('a timestamp that was converted to UTC still gives the exact time', async (
     createdAt
   );
 
-  expect(await importField('createdAt', text)).toEqual([createdAt]);
+  expect(await getImportedValues('createdAt', text)).toEqual([createdAt]);
 });
 
 describe('a CSV that was exported in another time zone', () => {
@@ -147,21 +149,21 @@ describe('a CSV that was exported in another time zone', () => {
     '02.03.2026',
     '46083.837'
   ])('adds nothing when its date is saved as %s', async date => {
-    expect(await planText(buildExport(date), { log })).toMatchObject({
+    expect(await planTextImport(buildExport(date), { log })).toMatchObject({
       addedEntries: [],
       duplicateCount: 1
     });
   });
 
   test('needs no date order after a spreadsheet rewrites the date', async () => {
-    const table = await parseText(buildExport('3/2/2026 20:05'));
+    const table = await parseImportText(buildExport('3/2/2026 20:05'));
 
     expect(table).toMatchObject({ kind: 'csv', ambiguousDateRow: undefined });
   });
 
   test('uses a date that the lifter edited', async () => {
     expect(
-      await importField('createdAt', buildExport('2026-03-09 20:05'))
+      await getImportedValues('createdAt', buildExport('2026-03-09 20:05'))
     ).toEqual([createTimestamp('2026-03-09T20:05')]);
   });
 });
