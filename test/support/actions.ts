@@ -100,7 +100,9 @@ export async function swipeEntry(
 
 /** Returns the accessibility label of `row`, with non-breaking spaces replaced by spaces. */
 export function getRowLabel(row) {
-  return row.props.accessibilityLabel.replaceAll('\u00a0', ' ');
+  const label = row.props['aria-label'] ?? row.props.accessibilityLabel;
+
+  return label.replaceAll('\u00a0', ' ');
 }
 
 export function extractExerciseName(rowLabel) {

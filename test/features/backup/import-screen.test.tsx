@@ -159,6 +159,17 @@ describe('Import', () => {
       entries: [bench, squat]
     });
   });
+
+  test('applies the settings of the backup when "Restore" is selected', async () => {
+    const { readStoredFile } = await renderImportPreview(backupText, {
+      entries: [squat]
+    });
+    await selectOption('Restore');
+
+    await pressButton('Import');
+
+    expect((await readStoredFile()).settings).toEqual(backupState.settings);
+  });
 });
 
 test('Undo import reverts the entries and the settings', async () => {
