@@ -83,6 +83,16 @@ test('the log shows 100 kg as 220.5 lb', async () => {
   expect(screen.getByText('220.5 lb × 5')).toBeVisible();
 });
 
+test('an estimate of 100 kg is shown as 220 lb', async () => {
+  await renderApp({ entries: [buildEntry({ weightKg: 100, reps: 1 })] });
+
+  await switchUnit('lb', 'Log');
+
+  expect(
+    screen.getByLabelText('Best estimated 1RM, 220 lb, Squat')
+  ).toBeVisible();
+});
+
 test('switching the unit and back leaves the entries unchanged', async () => {
   const { readStoredFile } = await renderApp({ entries: [squat] });
 

@@ -27,6 +27,18 @@ describe('an empty log', () => {
 });
 
 describe('day headers', () => {
+  test('sets at 23:56 and 00:01 are on two days', async () => {
+    await renderTab('Log', {
+      entries: [
+        buildEntry({ createdAt: '2026-06-14T23:56' }),
+        buildEntry({ createdAt: '2026-06-15T00:01' })
+      ]
+    });
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+
   test('"Today" becomes "Yesterday" at midnight', async () => {
     jest.setSystemTime(new Date('2026-06-15T23:59:59'));
     await renderTab('Log', { entries });

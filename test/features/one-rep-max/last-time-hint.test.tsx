@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { enterSet } from '../../support/actions';
-import { buildEntry } from '../../support/factories';
+import { enterSet, pressButton } from '../../support/actions';
+import { buildEntry, buildSingle } from '../../support/factories';
+import { getChart } from '../../support/progress-actions';
 import { renderApp } from '../../support/render-app';
 
 describe('"Last time"', () => {
@@ -19,6 +20,14 @@ describe('"Last time"', () => {
     expect(
       screen.getByText('Last time: 100 kg × 5, 5, 4 · 80 kg × 8')
     ).toBeVisible();
+  });
+
+  test('opens the progress screen', async () => {
+    await renderApp({ entries: [buildSingle('2026-06-10T10:00', 95)] });
+
+    await pressButton(/^Last time/);
+
+    expect(getChart()).toHaveAccessibleName(/95 kg on Jun 10, 2026/);
   });
 
   test('is absent for the unnamed exercise', async () => {

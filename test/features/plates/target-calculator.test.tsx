@@ -14,6 +14,17 @@ test('a target below the bar shows the bar only', async () => {
   expectLoad('20 kg');
 });
 
+test('a 7.3 kg bar is included in the closest load', async () => {
+  await renderApp({ settings: { barKg: 7.3 } });
+
+  await enterTargetWeight('50');
+
+  expect(screen.getByText('Closest: 49.8 kg')).toBeVisible();
+  expect(
+    screen.getByLabelText('Per side: 1 × 20 kg, 1 × 1.25 kg. Bar 7.3 kg')
+  ).toBeVisible();
+});
+
 test('an invalid target shows an error and no load', async () => {
   await renderApp();
 

@@ -4,11 +4,16 @@ import {
   openTab,
   renderTab,
   selectOption,
+  switchUnit,
   toggleSwitch
 } from '../../support/actions';
 import { buildInventory } from '../../support/equipment';
 import { getLoadRowLabels, renderWarmup } from '../../support/plate-actions';
 import { advanceTime } from '../../support/render-app';
+
+function getRowLoads() {
+  return getLoadRowLabels().map(label => label.match(/[\d.]+ (kg|lb)/)[0]);
+}
 
 test('an empty field shows the scheme in disabled rows', async () => {
   await renderWarmup('');
@@ -89,6 +94,28 @@ test('a working weight above all plates is reported', async () => {
   await renderWarmup('200', { inventoryKg: buildInventory('kg', { 10: 4 }) });
 
   expect(screen.getByText(/more plates than you own/)).toBeVisible();
+});
+
+test('an empty inventory gives the empty bar for every set', async () => {
+  await renderWarmup('100', { inventoryKg: buildInventory('kg', {}) });
+
+  expect(getLoadRowLabels()).toEqual(
+    Array(4).fill(expect.stringMatching(/, 20 kg.* No plates/))
+  );
+});
+
+test('a 7.3 kg bar is included in every load', async () => {
+  await renderWarmup('50', { barKg: 7.3 });
+
+  expect(getRowLoads()).toEqual(['19.8 kg', '29.8 kg', '39.8 kg', '49.8 kg']);
+});
+
+test('a unit switch plans the converted weight with lb plates', async () => {
+  await renderWarmup('100');
+
+  await switchUnit('lb', 'Warm-up');
+
+  expect(getRowLoads()).toEqual(['90 lb', '130 lb', '175 lb', '220 lb']);
 });
 
 test('the loads are announced', async () => {
