@@ -13,6 +13,7 @@ export function BrowserDateTimePicker({
   mode,
   accessibilityLabel,
   value,
+  minimumDate,
   maximumDate,
   onChange
 }: DateTimePickerProps): ReactNode {
@@ -23,7 +24,7 @@ export function BrowserDateTimePicker({
     const date = parse(text, pattern, value);
 
     // A year is reported digit by digit while it is typed.
-    if (isValid(date) && date.getFullYear() >= 1000) {
+    if (isValid(date) && (!minimumDate || date >= minimumDate)) {
       onChange(date);
     }
   }
@@ -33,7 +34,8 @@ export function BrowserDateTimePicker({
       type={mode}
       aria-label={accessibilityLabel}
       defaultValue={format(value, pattern)}
-      max={mode === 'date' ? format(maximumDate, pattern) : undefined}
+      min={minimumDate && format(minimumDate, pattern)}
+      max={maximumDate && format(maximumDate, pattern)}
       onChange={event => changeValue(event.target.value)}
       style={{
         height: MIN_TOUCH_SIZE,

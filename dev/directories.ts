@@ -6,7 +6,7 @@ type TextStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 export function createStorageDirectory(storage: TextStorage): FileDirectory {
   return {
     hasFile: name => storage.getItem(name) !== null,
-    readText: async name => storage.getItem(name),
+    readText: async name => storage.getItem(name)!,
     writeText: (name, text) => storage.setItem(name, text),
     moveFile(sourceName, destinationName) {
       const text = storage.getItem(sourceName) ?? '';

@@ -8,13 +8,17 @@ import type { Device } from '@/lib/device';
 
 const KEEP_AWAKE_TAG = 'rest-timer';
 
+// Both calls reject on Android while no activity exists, when there is no screen to keep on.
+function releaseScreen(): void {
+  deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
+}
+
 function keepScreenAwake(): () => void {
-  // Both calls reject on Android while no activity exists, when there is no screen to keep on.
+  // After a rejected release Android still has the tag, and would skip the activation.
+  releaseScreen();
   activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => {});
 
-  return () => {
-    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
-  };
+  return releaseScreen;
 }
 
 export function createPhoneDevice(): Device {

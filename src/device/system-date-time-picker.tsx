@@ -13,6 +13,7 @@ function IosDateTimePicker({
   mode,
   accessibilityLabel,
   value,
+  minimumDate,
   maximumDate,
   onChange
 }: DateTimePickerProps): ReactNode {
@@ -25,6 +26,7 @@ function IosDateTimePicker({
       display="compact"
       accessibilityLabel={accessibilityLabel}
       value={value}
+      minimumDate={minimumDate}
       maximumDate={maximumDate}
       locale={language === 'uk' ? 'uk-UA' : undefined}
       themeVariant={colorScheme}
@@ -39,6 +41,7 @@ function AndroidDateTimePicker({
   mode,
   accessibilityLabel,
   value,
+  minimumDate,
   maximumDate,
   onChange
 }: DateTimePickerProps): ReactNode {
@@ -49,6 +52,7 @@ function AndroidDateTimePicker({
     DateTimePickerAndroid.open({
       mode,
       value,
+      minimumDate,
       maximumDate,
       is24Hour: uses24HourClock,
       positiveButton: { label: messages.common.done },

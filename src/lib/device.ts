@@ -13,7 +13,8 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   accessibilityLabel: string;
   value: Date;
-  maximumDate: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
   /** Only the part of `value` that `mode` names is meaningful. */
   onChange: (value: Date) => void;
 }
@@ -32,8 +33,8 @@ export interface PickedDirectory {
 export interface FilePicker {
   pickFile: () => Promise<PickedFile | null>;
   pickDirectory: () => Promise<PickedDirectory | null>;
-  /** Rejects on an I/O error. Invalid UTF-8 gives null, or text with U+FFFD. */
-  readText: (file: PickedFile) => Promise<string | null>;
+  /** Rejects on an I/O error. Invalid UTF-8 is decoded to U+FFFD. */
+  readText: (file: PickedFile) => Promise<string>;
 }
 
 /** The phone's services. The preview and the tests pass their own. */

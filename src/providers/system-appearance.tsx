@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -14,6 +15,7 @@ export function SystemAppearance({
 }): ReactNode {
   const { setNativeTheme } = useDevice();
   const { colorScheme, colors } = useTheme();
+  const iconStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     setNativeTheme(preference);
@@ -27,5 +29,10 @@ export function SystemAppearance({
     void hideAsync();
   }, []);
 
-  return <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />;
+  return (
+    <>
+      <StatusBar style={iconStyle} />
+      <NavigationBar style={iconStyle} />
+    </>
+  );
 }

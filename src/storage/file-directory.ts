@@ -1,8 +1,8 @@
 /** The operations that storage needs on one directory. Each throws on an I/O error. */
 export interface FileDirectory {
   hasFile(name: string): boolean;
-  /** Resolves to null if the file is readable but cannot be decoded as text. */
-  readText(name: string): Promise<string | null>;
+  /** Decodes invalid UTF-8 to U+FFFD. */
+  readText(name: string): Promise<string>;
   /** Not atomic: truncates the file, then writes. */
   writeText(name: string, text: string): void;
   /** Not atomic: deletes the destination, even if the source is missing, then renames. */

@@ -19,11 +19,7 @@ async function loadFile(
       return { status: 'absent' };
     }
 
-    const text = await directory.readText(name);
-
-    return text === null
-      ? { status: 'corrupt' }
-      : parseStoredFile(text, defaultSettings);
+    return parseStoredFile(await directory.readText(name), defaultSettings);
   } catch {
     return { status: 'unreadable' };
   }

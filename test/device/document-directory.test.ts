@@ -25,7 +25,16 @@ test('a load returns the state of the last save', async () => {
   });
 });
 
-test('a file whose bytes are readable but not decodable is corrupt', async () => {
+test('a valid file loads after a transient read error', async () => {
+  jest
+    .spyOn(File.prototype, 'text')
+    .mockRejectedValueOnce(new Error('I/O error'));
+
+  expect((await repository.load(buildSettings())).status).toBe('valid');
+});
+
+test('a file that iOS cannot decode is corrupt', async () => {
+  new File(Paths.document, 'chalkset.json').write(Uint8Array.of(0x7b, 0xd0));
   jest
     .spyOn(File.prototype, 'text')
     .mockRejectedValueOnce(new Error('Invalid UTF-8'));

@@ -11,6 +11,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const value = new Date('2026-06-14T19:30');
+const minimumDate = new Date('1970-01-01T00:00');
 const maximumDate = new Date('2026-06-15T18:00');
 
 /** Returns the options that the library's picker receives on this platform. */
@@ -21,6 +22,7 @@ function openPicker(onChange) {
         mode="date"
         accessibilityLabel="Date"
         value={value}
+        minimumDate={minimumDate}
         maximumDate={maximumDate}
         onChange={onChange}
       />
@@ -36,10 +38,11 @@ function openPicker(onChange) {
   return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
-test('the picker opens on the value, with the maximum date', () => {
+test('the picker opens on the value, with the date range', () => {
   expect(openPicker(jest.fn())).toMatchObject({
     mode: 'date',
     value,
+    minimumDate,
     maximumDate
   });
 });

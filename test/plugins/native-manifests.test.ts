@@ -9,6 +9,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 
 const INTERNET = 'android.permission.INTERNET';
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'chalkset-prebuild-'));
@@ -95,6 +96,23 @@ test('Android cloud backup is off', () => {
   expect(readFileSync(getAppManifestPath('main'), 'utf8')).toContain(
     'android:allowBackup="false"'
   );
+});
+
+test.each([
+  ['values', LIGHT_COLORS],
+  ['values-night', DARK_COLORS]
+])('the Android accent in %s is that of the theme', (directoryName, colors) => {
+  const resources = readFileSync(
+    path.join(
+      projectDirectory,
+      'android/app/src/main/res',
+      directoryName,
+      'colors.xml'
+    ),
+    'utf8'
+  );
+
+  expect(resources).toContain(`"colorAccent">${colors.accentText}<`);
 });
 
 test('the iOS app has no usage description', () => {

@@ -11,7 +11,7 @@ export function* parseImportSource(
   text: string,
   currentSettings: Settings
 ): Task<ImportSource | ImportFailure> {
-  // Android decodes invalid UTF-8 to U+FFFD. UTF-16 and binary files contain NUL.
+  // Invalid UTF-8 is decoded to U+FFFD. UTF-16 and binary files contain NUL.
   if (text.includes('\uFFFD') || text.includes('\0')) {
     return { kind: 'failure', reason: 'notUtf8' };
   }

@@ -3,7 +3,7 @@ import { common } from '@/i18n/en/common';
 export const backup = {
   section: 'Backup',
   sectionNote:
-    'Your log is only on this phone. Keep a backup somewhere else in case you lose it.',
+    'Your log is only on this phone. Save a backup to a folder such as Documents, and keep a copy somewhere else.',
   saveBackup: 'Save backup',
   saveBackupHint: 'Your log and settings in one file',
   exportCsv: 'Export CSV',

@@ -30,9 +30,7 @@ async function readFile(
   }
 
   try {
-    const text = await filePicker.readText(file);
-
-    return text ?? { kind: 'failure', reason: 'notUtf8' };
+    return await filePicker.readText(file);
   } catch {
     return { kind: 'failure', reason: 'unreadable' };
   }
