@@ -13,20 +13,19 @@ import { MessageToast } from '@/providers/message-toast';
 import type { StoredState } from '@/storage/stored-file';
 import type { StoredFileRepository } from '@/storage/stored-file-repository';
 import { createAppStore } from '@/store/app.store';
-import type { CorruptionOutcome } from '@/store/load-initial-state';
 import { StoreContext } from '@/store/store-hooks';
 
 interface LoadedAppProps {
   repository: StoredFileRepository;
   initialState: StoredState;
-  corruptionOutcome: CorruptionOutcome | null;
+  wasCorrupt: boolean;
 }
 
 /** Owns the store, and renders the navigators and toasts on it. */
 export function LoadedApp({
   repository,
   initialState,
-  corruptionOutcome
+  wasCorrupt
 }: LoadedAppProps): ReactNode {
   const [store] = useState(() =>
     createAppStore({ initialState, repository, createId: createEntryId })
@@ -59,7 +58,9 @@ export function LoadedApp({
           <RootNavigator />
         </ToastLayer>
         <RestAlert />
-        {corruptionOutcome && <CorruptionNotice outcome={corruptionOutcome} />}
+        {wasCorrupt && (
+          <CorruptionNotice isRecovered={initialState.entries.length > 0} />
+        )}
       </InterfaceProviders>
     </StoreContext>
   );

@@ -35,7 +35,9 @@ export function StartupGate({
     loadState: typeof loadInitialState
   ): Promise<void> {
     setIsReloading(true);
-    setLoad(await loadState(repository, defaultSettings));
+    const nextLoad = await loadState(repository, defaultSettings);
+    // A retry no longer finds a corrupt file that the failed load quarantined.
+    setLoad({ wasCorrupt: load?.wasCorrupt, ...nextLoad });
     setIsReloading(false);
   }
 
@@ -49,7 +51,7 @@ export function StartupGate({
       <LoadedApp
         repository={repository}
         initialState={load.state}
-        corruptionOutcome={load.corruptionOutcome}
+        wasCorrupt={load.wasCorrupt ?? false}
       />
     );
   }

@@ -4,16 +4,13 @@ import type { StoredFileRepository } from '@/storage/stored-file-repository';
 
 export type LoadFailure = 'unreadable' | 'newerVersion';
 
-/** What replaced a corrupt file: an empty log, or the temporary file's state. */
-export type CorruptionOutcome = 'emptied' | 'recovered';
-
-export type InitialLoad =
-  | {
-      status: 'loaded';
-      state: StoredState;
-      corruptionOutcome: CorruptionOutcome | null;
-    }
-  | { status: 'failed'; failure: LoadFailure };
+export type InitialLoad = (
+  | { status: 'loaded'; state: StoredState }
+  | { status: 'failed'; failure: LoadFailure }
+) & {
+  /** Whether this load found a corrupt file. */
+  wasCorrupt?: boolean;
+};
 
 /** Quarantines the file that the last load could not use, then loads what is left. */
 export async function quarantineAndLoad(
@@ -23,7 +20,7 @@ export async function quarantineAndLoad(
   try {
     await repository.quarantine();
   } catch {
-    // The file is still in place, so a save would overwrite it.
+    // The file still exists, so a save would overwrite it.
     return { status: 'failed', failure: 'unreadable' };
   }
 
@@ -38,30 +35,19 @@ export async function loadInitialState(
 
   switch (result.status) {
     case 'valid':
-      return { status: 'loaded', state: result.state, corruptionOutcome: null };
+      return { status: 'loaded', state: result.state };
     case 'absent':
       return {
         status: 'loaded',
-        state: { settings: defaultSettings, entries: [] },
-        corruptionOutcome: null
+        state: { settings: defaultSettings, entries: [] }
       };
     case 'unreadable':
     case 'newerVersion':
       return { status: 'failed', failure: result.status };
     case 'corrupt':
-      return addCorruptionOutcome(
-        await quarantineAndLoad(repository, defaultSettings)
-      );
+      return {
+        ...(await quarantineAndLoad(repository, defaultSettings)),
+        wasCorrupt: true
+      };
   }
-}
-
-function addCorruptionOutcome(load: InitialLoad): InitialLoad {
-  if (load.status === 'failed') {
-    return load;
-  }
-
-  return {
-    ...load,
-    corruptionOutcome: load.state.entries.length > 0 ? 'recovered' : 'emptied'
-  };
 }

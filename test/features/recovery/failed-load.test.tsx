@@ -65,6 +65,21 @@ describe('a corrupt file', () => {
     expect(screen.getByText(/restored your log/)).toBeVisible();
   });
 
+  test('is reported after a read error that follows its quarantine', async () => {
+    const directory = createFakeDirectory({
+      'chalkset.json': corruptText,
+      'chalkset.json.tmp': validText
+    });
+    directory.onStep = step =>
+      step === 'finishMove' && directory.failAt('read');
+    await renderApp({ directory });
+    directory.clearFailure();
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Saved data was damaged')).toBeVisible();
+  });
+
   test('blocks the app if it cannot be quarantined', async () => {
     const directory = createFakeDirectory({ 'chalkset.json': corruptText });
     directory.failAt('rename');

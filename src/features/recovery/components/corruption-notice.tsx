@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Dialog } from '@/components/ui/dialog';
 import { useLocale } from '@/i18n/locale';
-import type { CorruptionOutcome } from '@/store/load-initial-state';
 
 export function CorruptionNotice({
-  outcome
+  isRecovered
 }: {
-  outcome: CorruptionOutcome;
+  /** Whether the temporary file had a log to replace the corrupt one. */
+  isRecovered: boolean;
 }): ReactNode {
   const { recovery } = useLocale().messages;
   const [isOpen, setIsOpen] = useState(true);
@@ -19,9 +19,7 @@ export function CorruptionNotice({
     <Dialog
       title={recovery.corruptTitle}
       message={
-        outcome === 'recovered'
-          ? recovery.recoveredMessage
-          : recovery.corruptMessage
+        isRecovered ? recovery.recoveredMessage : recovery.corruptMessage
       }
       closeLabel={recovery.acknowledge}
       onClose={() => setIsOpen(false)}
