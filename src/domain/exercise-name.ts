@@ -6,9 +6,12 @@ export const MAX_EXERCISE_NAME_LENGTH = 40;
 
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
+/** An import refuses a file with NUL or U+FFFD, so they count as whitespace. */
+const WHITESPACE_PATTERN = /[\s\0\uFFFD]+/g;
+
 /** Trims `text`, collapses inner whitespace and composes accents. */
 export function cleanExerciseText(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.normalize('NFC').replace(WHITESPACE_PATTERN, ' ').trim();
 }
 
 /** Returns a key that is equal for names that differ only by case or spacing. */

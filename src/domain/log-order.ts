@@ -1,3 +1,4 @@
+import { countLeadingItems } from '@/domain/binary-search';
 import type { Log, LogEntry } from '@/domain/log-entry';
 
 export interface DeletedEntry {
@@ -19,29 +20,17 @@ export function sortEntries(entries: readonly LogEntry[]): Log {
   return [...entries].sort(compareByTime);
 }
 
-/** Binary search: `isLeading` must be true for a prefix of `log` only. */
-function countLeadingEntries(
-  log: Log,
-  isLeading: (entry: LogEntry) => boolean
-): number {
-  let low = 0;
-  let high = log.length;
-
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-
-    if (isLeading(log[middle]!)) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-
-  return low;
+export function countEntriesBefore(log: Log, timestamp: string): number {
+  return countLeadingItems(log, entry => entry.createdAt < timestamp);
 }
 
-export function countEntriesBefore(log: Log, timestamp: string): number {
-  return countLeadingEntries(log, entry => entry.createdAt < timestamp);
+function countEntriesUpTo(log: Log, timestamp: string): number {
+  return countLeadingItems(log, entry => entry.createdAt <= timestamp);
+}
+
+/** Ignores entries after `now`, which a wrong clock can leave in `log`. */
+export function findLatestEntry(log: Log, now: Date): LogEntry | undefined {
+  return log[countEntriesUpTo(log, now.toISOString()) - 1];
 }
 
 /** Inserts `entry` at `tieIndex` among equal timestamps, by default after them. */
@@ -51,10 +40,7 @@ export function insertEntry(
   tieIndex = Infinity
 ): Log {
   const tieStart = countEntriesBefore(log, entry.createdAt);
-  const tieEnd = countLeadingEntries(
-    log,
-    ({ createdAt }) => createdAt <= entry.createdAt
-  );
+  const tieEnd = countEntriesUpTo(log, entry.createdAt);
   const nextLog = log.slice();
   nextLog.splice(Math.min(tieStart + tieIndex, tieEnd), 0, entry);
 

@@ -3,10 +3,21 @@ import { findExercise, listExercises } from '@/domain/exercises';
 import type { Log, LogEntry } from '@/domain/log-entry';
 import { insertEntry } from '@/domain/log-order';
 import { memoizeByLog } from '@/domain/memoize-by-log';
+import { estimateOneRepMax } from '@/domain/one-rep-max';
 import { getNextDayTimestamp } from '@/domain/training-days';
 
 /** The same load in two units (225 lb, 102.06 kg) differs by less than this. */
 const MIN_IMPROVEMENT_KG = 0.005;
+
+function hasHigherEstimate(entry: LogEntry, estimateKg: number): boolean {
+  const increaseKg = entry.e1rmKg - estimateKg;
+
+  // An estimate multiplies the difference between two weights.
+  return (
+    increaseKg > 0 &&
+    increaseKg > estimateOneRepMax(MIN_IMPROVEMENT_KG, entry.reps).average
+  );
+}
 
 /** Returns the records, oldest first, in the entries of one exercise. */
 function findExerciseRecords(exerciseLog: Log): LogEntry[] {
@@ -24,7 +35,7 @@ function findExerciseRecords(exerciseLog: Log): LogEntry[] {
   let bestWeightKg = 0;
 
   for (const entry of exerciseLog) {
-    const isBestEstimate = entry.e1rmKg > bestEstimateKg + MIN_IMPROVEMENT_KG;
+    const isBestEstimate = hasHigherEstimate(entry, bestEstimateKg);
     const isBestWeight = entry.weightKg > bestWeightKg + MIN_IMPROVEMENT_KG;
     bestEstimateKg = Math.max(bestEstimateKg, entry.e1rmKg);
     bestWeightKg = Math.max(bestWeightKg, entry.weightKg);

@@ -1,11 +1,12 @@
 /** After this long the workout counts as over, and no timer is shown. */
-export const MAX_REST_SECONDS = 30 * 60;
+const MAX_REST_SECONDS = 30 * 60;
+const SECOND_MS = 1000;
 
 /** Allows for a tick that a busy JavaScript thread delayed. */
 const MAX_ALERT_DELAY_SECONDS = 1;
 
 export interface Rest {
-  /** The time of the newest set, in milliseconds since the epoch. */
+  /** The time of the latest set, in milliseconds since the epoch. */
   startTime: number;
   /** Whole seconds since `startTime`. */
   elapsedSeconds: number;
@@ -31,9 +32,16 @@ export function getElapsedSeconds(
   startTime: number,
   now: number
 ): number | null {
-  const seconds = Math.floor((now - startTime) / 1000);
+  const seconds = Math.floor((now - startTime) / SECOND_MS);
 
   return seconds >= 0 && seconds < MAX_REST_SECONDS ? seconds : null;
+}
+
+/** Returns the time until `getElapsedSeconds` changes, or null if it is null. */
+export function getTickDelayMs(startTime: number, now: number): number | null {
+  return getElapsedSeconds(startTime, now) === null
+    ? null
+    : SECOND_MS - ((now - startTime) % SECOND_MS);
 }
 
 /**

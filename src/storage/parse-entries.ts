@@ -1,20 +1,18 @@
-import { parseISO } from 'date-fns/parseISO';
 import { MAX_EXERCISE_NAME_LENGTH } from '@/domain/exercise-name';
 import type { Log, LogEntry } from '@/domain/log-entry';
 import { sortEntries } from '@/domain/log-order';
 import { MAX_REPS } from '@/domain/one-rep-max';
+import { normalizeTimestamp } from '@/domain/timestamp';
 import { MAX_WEIGHT } from '@/domain/units';
 import { isRecord } from '@/storage/type-guards';
 
 const MAX_ESTIMATE_KG = 2 * MAX_WEIGHT.kg;
-const ISO_TIMESTAMP_PATTERN =
-  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
 
 // Matches every valid `Date.toISOString` value except those on February 29.
 const MONTH_AND_DAY =
   '(?:0[1-9]|1[0-2])-(?:0[1-9]|1[0-9]|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31';
 const NORMALIZED_TIMESTAMP_PATTERN = new RegExp(
-  String.raw`^[12]\d\d\d-(?:${MONTH_AND_DAY})T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$`
+  String.raw`^\d\d\d\d-(?:${MONTH_AND_DAY})T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$`
 );
 
 function hasEntryFields(value: unknown): value is LogEntry {
@@ -42,19 +40,6 @@ function hasEntryFields(value: unknown): value is LogEntry {
     e1rmKg <= MAX_ESTIMATE_KG &&
     typeof createdAt === 'string'
   );
-}
-
-/** Returns an ISO 8601 `timestamp` in `Date.toISOString` form, or null if invalid. */
-function normalizeTimestamp(timestamp: string): string | null {
-  // `toJSON` returns null for an invalid date, such as February 30.
-  const normalized: string | null = ISO_TIMESTAMP_PATTERN.test(timestamp)
-    ? parseISO(timestamp).toJSON()
-    : null;
-
-  // A UTC offset can move the year out of the pattern's range.
-  return normalized !== null && ISO_TIMESTAMP_PATTERN.test(normalized)
-    ? normalized
-    : null;
 }
 
 /** Returns the log in `value`, or null if an entry is invalid or an id repeats. */

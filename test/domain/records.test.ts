@@ -38,13 +38,17 @@ test.each([
   expect(findRecordIds([firstSquat, buildEntry(fields)]).size).toBe(0);
 });
 
-test('the same load in the other unit is not a record', () => {
+test.each([
+  [225, 102.06],
+  [135, 61.23]
+])('neither of %d lb and %d kg beats the other', (weightLb, roundedKg) => {
+  const exactKg = convertWeight(weightLb, 'lb', 'kg');
   const log = [
     buildEntry({
-      weightKg: convertWeight(225, 'lb', 'kg'),
+      weightKg: Math.min(exactKg, roundedKg),
       createdAt: '2026-06-01T10:00'
     }),
-    buildEntry({ weightKg: 102.06 })
+    buildEntry({ weightKg: Math.max(exactKg, roundedKg) })
   ];
 
   expect(findRecordIds(log).size).toBe(0);

@@ -83,7 +83,8 @@ export async function saveSet(values) {
   await pressButton('Save to log');
 }
 
-export async function swipeEntry(
+/** Returns before the row's animation ends. */
+export async function releaseSwipe(
   entry,
   { translationX = -200, finalState = State.END } = {}
 ) {
@@ -95,6 +96,10 @@ export async function swipeEntry(
       { state: finalState, translationX, velocityX: 0 }
     ])
   );
+}
+
+export async function swipeEntry(entry, options) {
+  await releaseSwipe(entry, options);
   await advanceTime(200);
 }
 

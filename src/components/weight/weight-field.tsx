@@ -39,6 +39,9 @@ export function WeightField({
   const text =
     typeof content === 'number' ? formatFieldNumber(content) : content;
   const maximum = MAX_WEIGHT[unit];
+  // The two maximums differ slightly, and a draft is checked in its own unit.
+  const draftUnit = 'unit' in draft ? draft.unit : unit;
+  const maximumText = formatWeight(MAX_WEIGHT[draftUnit], draftUnit);
 
   return (
     <NumberField
@@ -47,8 +50,7 @@ export function WeightField({
       inputMode="decimal"
       text={text}
       errorMessage={
-        error &&
-        getWeightErrorMessage(error, formatWeight(maximum, unit), messages)
+        error && getWeightErrorMessage(error, maximumText, messages)
       }
       decreasedValue={stepInput(text, -WEIGHT_STEP[unit], maximum)}
       increasedValue={stepInput(text, WEIGHT_STEP[unit], maximum)}

@@ -1,3 +1,4 @@
+import { countLeadingItems } from '@/domain/binary-search';
 import type { Equipment } from '@/domain/equipment';
 import { fromFixedPoint, toFixedPoint } from '@/domain/plates/fixed-point';
 import { getFixedLoad, type PlateStack } from '@/domain/plates/plate-stack';
@@ -19,23 +20,12 @@ export interface PlateResult extends PlateLoad {
   status: LoadStatus;
 }
 
-/** Returns how many achievable loads are lighter than `fixedLoad`, by binary search. */
+/** Returns how many achievable loads are lighter than `fixedLoad`. */
 function countLoadsBelow(fixedLoad: number, equipment: Equipment): number {
-  const sideWeights = getSideWeights(equipment);
-  let lowIndex = 0;
-  let highIndex = sideWeights.length;
-
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-
-    if (getFixedLoad(sideWeights[middleIndex]!, equipment) < fixedLoad) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-
-  return lowIndex;
+  return countLeadingItems(
+    getSideWeights(equipment),
+    sideWeight => getFixedLoad(sideWeight, equipment) < fixedLoad
+  );
 }
 
 function createLoad(sideWeight: number, equipment: Equipment): PlateLoad {

@@ -6,6 +6,7 @@ import {
   openTab,
   performAccessibilityAction,
   pressButton,
+  releaseSwipe,
   renderTab,
   swipeEntry
 } from '../../support/actions';
@@ -120,4 +121,16 @@ describe('Undo', () => {
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
+});
+
+test('a row whose swipe ends on another tab is usable after Undo', async () => {
+  await renderTab('Log', { entries });
+  await releaseSwipe(bench);
+  await openTab('Plates');
+  await advanceTime(200);
+
+  await pressButton('Undo');
+  await openTab('Log');
+
+  expect(screen.getByRole('button', { name: /^Bench/ })).toBeEnabled();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   enterSet,
   getEntryRowLabels,
+  openTab,
   pressButton,
   renderTab
 } from '../../support/actions';
@@ -122,6 +123,17 @@ describe('date and time', () => {
     expect(new Date((await readStoredFile()).entries[0].createdAt)).toEqual(
       new Date('2026-01-31T19:30:42.123')
     );
+  });
+
+  test('an entry with a three-digit year survives a restart', async () => {
+    const { restartApp } = await openSquatEditor();
+    pickDateTime('Date', '0202-01-31T00:00');
+    await pressButton('Save');
+
+    await restartApp();
+    await openTab('Log');
+
+    expect(getEntryRowLabels()).toHaveLength(2);
   });
 
   test('a new time reorders the list', async () => {

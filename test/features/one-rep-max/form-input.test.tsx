@@ -98,3 +98,14 @@ test('an error is announced', async () => {
     'Estimates limited to 12 reps'
   );
 });
+
+test('a weight above the maximum names the limit of the unit it was typed in', async () => {
+  await renderApp({ settings: { unit: 'lb' } });
+  enterSet({ weight: '2201' });
+
+  await switchUnit('kg', '1RM');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'The maximum is 2,200 lb'
+  );
+});

@@ -1,5 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
-import { enterSet, openTab, pressButton, saveSet } from '../../support/actions';
+import {
+  enterSet,
+  openTab,
+  pressButton,
+  saveSet,
+  swipeEntry
+} from '../../support/actions';
 import { buildEntry } from '../../support/factories';
 import { renderApp } from '../../support/render-app';
 
@@ -65,6 +71,17 @@ describe('at launch', () => {
     expect((await readStoredFile()).entries[4].weightKg).toBe(100);
   });
 
+  test('an entry with a future timestamp does not prefill the form', async () => {
+    const futureEntry = buildEntry({
+      exercise: 'Row',
+      createdAt: '2030-01-01T10:00'
+    });
+
+    await renderApp({ entries: [...entries, futureEntry] });
+
+    expect(getFormValues()).toEqual(['Squat', '100', '5']);
+  });
+
   test('an unnamed entry prefills an empty name', async () => {
     await renderApp({ entries: entries.slice(0, 3) });
 
@@ -80,6 +97,20 @@ test('the form follows a correction of the entry that it holds', async () => {
 
   enterSet({ weight: '37.5' });
   await pressButton('Save');
+  await openTab('1RM');
+
+  expect(getFormValues()).toEqual(['Curl', '37.5', '8']);
+});
+
+test('the form keeps a correction after its entry is deleted', async () => {
+  const entry = buildEntry({ exercise: 'Curl', weightKg: 375, reps: 8 });
+  await renderApp({ entries: [entry] });
+  await openTab('Log');
+  await pressButton(/^Curl, 375/);
+  enterSet({ weight: '37.5' });
+  await pressButton('Save');
+
+  await swipeEntry(entry);
   await openTab('1RM');
 
   expect(getFormValues()).toEqual(['Curl', '37.5', '8']);
@@ -115,6 +146,15 @@ describe('suggestions', () => {
     await pressButton('Bench');
 
     expect(getFormValues()).toEqual(['Bench', '85', '8']);
+  });
+
+  test('fill in fields that were cleared', async () => {
+    await renderApp({ entries });
+    enterSet({ weight: '', reps: '' });
+
+    await pressButton('Bench');
+
+    expect(getFormValues()).toEqual(['Bench', '80', '8']);
   });
 
   test('replace a value that was typed before the last save', async () => {

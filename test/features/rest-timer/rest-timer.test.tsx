@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as localeModule from '@/i18n/locale';
 import { LIGHT_COLORS } from '@/theme/colors';
-import { openTab, pressButton } from '../../support/actions';
+import { openTab, pressButton, saveSet } from '../../support/actions';
 import { advanceTime, renderApp } from '../../support/render-app';
 import { renderRest, suspendApp } from '../../support/rest-actions';
 
@@ -32,6 +32,14 @@ describe('without a rest duration', () => {
     await renderRest({ elapsedSeconds: -60 });
 
     expect(screen.queryByRole('timer')).toBeNull();
+  });
+
+  test('a set with a future timestamp does not hide the timer of a new set', async () => {
+    await renderRest({ elapsedSeconds: -3600 });
+
+    await saveSet({ weight: '100', reps: '5' });
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:00');
   });
 
   test('saving a set restarts the timer', async () => {

@@ -1,13 +1,13 @@
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
+import { MIN_ENTRY_YEAR, normalizeTimestamp } from '@/domain/timestamp';
 import { parseDay, type DateOrder } from '@/features/backup/csv/parse-day';
 import { memoizeByText } from '@/features/backup/memoize-by-text';
 
 const MINUTE_MS = 60_000;
 const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
-const TIMESTAMP_PATTERN =
-  /^(?:19|2\d)\d\d-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:?\d\d)$/;
+const UTC_OFFSET_PATTERN = /:[\d.]+ ?(?:Z|[+-]\d\d:?\d\d)$/;
 const TIME_24_HOUR_PATTERN =
   /[T\s]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?$/;
 const TIME_12_HOUR_PATTERN =
@@ -41,12 +41,9 @@ function createReading(day: Date, timeMatch: string[] | null): DateReading {
 
 /** Parses ISO 8601 with a UTC offset, and returns null for any other `cell`. */
 function parseTimestamp(cell: string): DateReadings | null {
-  // `toJSON` returns null for an invalid date, such as February 30.
-  const createdAt: string | null = TIMESTAMP_PATTERN.test(cell)
-    ? parseISO(cell).toJSON()
-    : null;
+  const createdAt = UTC_OFFSET_PATTERN.test(cell) && normalizeTimestamp(cell);
 
-  if (createdAt === null) {
+  if (!createdAt || createdAt < String(MIN_ENTRY_YEAR)) {
     return null;
   }
 
@@ -83,7 +80,7 @@ function isDateEdited(readings: DateReadings, timestamp: string): boolean {
     !validReadings.some(
       reading =>
         matchesClockTime(reading, timestamp) ||
-        matchesClockTime(reading, formatRFC3339(parseISO(timestamp)))
+        matchesClockTime(reading, formatRFC3339(normalizeTimestamp(timestamp)!))
     )
   );
 }

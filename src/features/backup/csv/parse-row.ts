@@ -9,7 +9,7 @@ import type { CsvTable } from '@/features/backup/csv/read-table';
 import { memoizeByText } from '@/features/backup/memoize-by-text';
 
 const KG_PATTERN = /^(kgs?|kilograms?|кг)\.?$/i;
-const LB_PATTERN = /^(lbs?|pounds?)\.?$/i;
+const LB_PATTERN = /^(lbs?|pounds?|фунт(и|ів|а)?)\.?$/i;
 
 export type SkipReason =
   | 'notASet'

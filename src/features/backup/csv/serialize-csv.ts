@@ -1,7 +1,9 @@
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import { unparse } from 'papaparse';
+import { createExerciseName } from '@/domain/exercise-name';
 import type { LogEntry } from '@/domain/log-entry';
 import { roundHalfUp } from '@/domain/rounding';
+import type { Language } from '@/domain/settings';
 import {
   convertWeight,
   getDisplayEstimate,
@@ -20,7 +22,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const NEWLINE = '\r\n';
 
 /** What a spreadsheet in each language expects. */
-const SEPARATORS = {
+const SEPARATORS: Record<
+  Language,
+  { delimiter: string; decimalSeparator: string }
+> = {
   en: { delimiter: ',', decimalSeparator: '.' },
   uk: { delimiter: ';', decimalSeparator: ',' }
 };
@@ -46,7 +51,9 @@ export function* serializeCsv({
   entries
 }: StoredState): Task<string> {
   const { delimiter, decimalSeparator } = SEPARATORS[settings.language];
-  const escapeNameOnce = memoizeByText(escapeName);
+  const escapeNameOnce = memoizeByText(name =>
+    escapeName(createExerciseName(name))
+  );
   const columnNames = [
     'Date',
     'Exercise',

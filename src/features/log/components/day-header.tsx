@@ -13,11 +13,13 @@ interface DayHeaderProps {
 
 export function DayHeader({ day, today }: DayHeaderProps): ReactNode {
   const { messages, formatDay } = useLocale();
+  // `day.date` is a midnight, which a time zone change can move to the day before.
+  const firstSetTime = new Date(day.entries[0]!.createdAt);
 
   return (
     <SplitRow style={styles.header}>
       <Text role="heading" variant="sectionLabel" color="mutedText">
-        {formatDay(day.date, today)}
+        {formatDay(firstSetTime, today)}
       </Text>
       <Text variant="caption" color="mutedText">
         {messages.common.setCount(day.entries.length)}

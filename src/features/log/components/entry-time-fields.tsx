@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ControlRow } from '@/components/ui/control-row';
 import { FieldFrame } from '@/components/ui/field-frame';
+import { MIN_ENTRY_YEAR } from '@/domain/timestamp';
 import { useLocale } from '@/i18n/locale';
 import { useDevice } from '@/lib/device';
 import { createStylesHook } from '@/theme/theme';
+
+const MINIMUM_DATE = new Date(MIN_ENTRY_YEAR, 0, 1);
 
 interface EntryTimeFieldsProps {
   value: Date;
@@ -55,6 +58,7 @@ export function EntryTimeFields({
             mode="date"
             accessibilityLabel={log.date}
             value={value}
+            minimumDate={MINIMUM_DATE}
             maximumDate={maximumDate}
             onChange={changeDate}
           />
@@ -65,7 +69,6 @@ export function EntryTimeFields({
             mode="time"
             accessibilityLabel={log.time}
             value={value}
-            maximumDate={maximumDate}
             onChange={changeTime}
           />
         </ControlRow>

@@ -38,8 +38,18 @@ export function SwipeToDelete({
     transform: [{ translateX: offset.get() }]
   }));
 
-  // FlashList reuses this component for other entries.
-  useLayoutEffect(() => offset.set(0), [entryId, offset]);
+  // `isSwiping` also resets when FlashList reuses this component for another entry.
+  useLayoutEffect(() => {
+    if (!isSwiping) {
+      offset.set(0);
+    }
+  }, [isSwiping, offset]);
+
+  function finishDeletion(): void {
+    onDelete(entryId);
+    // A hidden screen keeps this row mounted, and Undo can restore its entry.
+    setIsSwiping(false);
+  }
 
   const gesture = Gesture.Pan()
     .withTestId(`swipe-${entryId}`)
@@ -55,7 +65,7 @@ export function SwipeToDelete({
       if (isReleased && projectedOffset <= -DELETE_DISTANCE) {
         offset.set(
           withTiming(-MAX_CONTENT_WIDTH, { duration: FADE_DURATION_MS }, () =>
-            scheduleOnRN(onDelete, entryId)
+            scheduleOnRN(finishDeletion)
           )
         );
       } else {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import type { Exercise } from '@/domain/exercises';
 import type { LogEntry } from '@/domain/log-entry';
+import { findLatestEntry } from '@/domain/log-order';
 import {
   createSetDraft,
   EMPTY_SET_DRAFT,
   type SetDraft
 } from '@/domain/set-draft';
-import { useFocusedLog } from '@/store/store-hooks';
+import { useAppState } from '@/store/store-hooks';
 
 interface SetForm {
   draft: SetDraft;
@@ -16,15 +17,30 @@ interface SetForm {
 }
 
 /**
- * Holds the entry that prefills the form, initially the newest one. It follows
+ * Holds the entry that prefills the form, initially the latest one. It follows
  * edits and renames, so that a corrected typo is not saved again.
  */
 function usePrefillEntry(): [LogEntry | undefined, (entry: LogEntry) => void] {
-  const log = useFocusedLog();
-  const [entry, setEntry] = useState(log.at(-1));
+  const log = useAppState(state => state.entries);
+  const [entry, setEntry] = useState(() => findLatestEntry(log, new Date()));
   const currentEntry = entry && log.findLast(({ id }) => id === entry.id);
 
-  return [currentEntry ?? entry, setEntry];
+  if (currentEntry && currentEntry !== entry) {
+    setEntry(currentEntry);
+  }
+
+  return [entry, setEntry];
+}
+
+/** Omits the name and any field that was cleared. */
+function getTypedNumbers({
+  weight,
+  repsText
+}: Partial<SetDraft>): Partial<SetDraft> {
+  const hasWeight = weight && 'text' in weight && weight.text.trim() !== '';
+  const hasReps = Boolean(repsText?.trim());
+
+  return { ...(hasWeight && { weight }), ...(hasReps && { repsText }) };
 }
 
 /** The 1RM form: a prefill, overridden by what was typed since the last save. */
@@ -39,7 +55,7 @@ export function useSetForm(): SetForm {
 
   function selectExercise({ lastEntry }: Exercise): void {
     setPrefillEntry(lastEntry);
-    setTypedValues(({ exercise, ...typedNumbers }) => typedNumbers);
+    setTypedValues(getTypedNumbers);
   }
 
   function continueFromEntry(savedEntry: LogEntry): void {

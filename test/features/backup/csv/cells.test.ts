@@ -14,6 +14,9 @@ describe('dates', () => {
     ['2026-02-07 19:20:45', '2026-02-07T19:20:45'],
     ['2026-02-07T19:20:45', '2026-02-07T19:20:45'],
     ['2026-02-07T19:20:45-05:00', '2026-02-08T00:20:45Z'],
+    ['2026-02-07T19:20Z', '2026-02-07T19:20Z'],
+    ['2026-02-07 19:20:45 +0100', '2026-02-07T18:20:45Z'],
+    ['7 лист. 2026 р.', '2026-11-07T12:00'],
     ['2026/02/07 9:20', '2026-02-07T09:20'],
     ['7 Feb 2026, 19:20', '2026-02-07T19:20'],
     ['7 Sept 2026, 06:45', '2026-09-07T06:45'],
@@ -105,6 +108,15 @@ describe('weights', () => {
   });
 });
 
+test.each(['LBS', 'pounds', 'фунт', 'фунтів'])(
+  'the unit %s is lb',
+  async unit => {
+    expect(await getImportedValues('weightKg', buildCsv({ unit }))).toEqual([
+      convertWeight(100, 'lb', 'kg')
+    ]);
+  }
+);
+
 test.each([
   [{ weight: '', reps: '' }, 'notASet'],
   [{ reps: 0 }, 'notASet'],
@@ -124,6 +136,7 @@ test.each([
   [{ date: '' }, 'invalidDate'],
   [{ date: '46174' }, 'invalidDate'],
   [{ date: '2026-02-30' }, 'invalidDate'],
+  [{ date: '0001-01-01T00:00:00Z' }, 'invalidDate'],
   [{ date: '2026-13-01' }, 'invalidDate'],
   [{ date: '2026-02-07 25:00' }, 'invalidDate'],
   [{ date: '2026-12-31 18:01' }, 'futureDate'],

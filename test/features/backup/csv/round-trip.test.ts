@@ -167,3 +167,11 @@ describe('a CSV that was exported in another time zone', () => {
     ).toEqual([createTimestamp('2026-03-09T20:05')]);
   });
 });
+
+test('a CSV can be imported if a stored name has U+FFFD or NUL', async () => {
+  const { addedEntries } = await planTextImport(
+    await exportEntry({ exercise: 'Front\uFFFDsquat\0' })
+  );
+
+  expect(addedEntries).toMatchObject([{ exercise: 'Front squat' }]);
+});
