@@ -6,13 +6,15 @@ const { hour12 } = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric'
 }).resolvedOptions();
 
-/** The preview has no haptics and does not keep the screen on. */
+/** The preview has no haptics or announcements, and does not keep the screen on. */
 export const browserDevice: Device = {
   locale: {
     languageCode: navigator.language.slice(0, 2),
     uses24HourClock: !hour12
   },
   playHaptic: () => {},
+  announceMessage: () => {},
+  isScreenReaderEnabled: async () => false,
   setNativeTheme: preference => {
     document.documentElement.style.colorScheme =
       preference === 'system' ? 'light dark' : preference;

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { playHaptic } from '@/device/haptics';
 import { SystemDateTimePicker } from '@/device/system-date-time-picker';
 import { systemFilePicker } from '@/device/system-file-picker';
@@ -28,6 +28,12 @@ export function createPhoneDevice(): Device {
       uses24HourClock: getCalendars()[0].uses24hourClock ?? false
     },
     playHaptic,
+    // Without `queue`, VoiceOver's speech for a new focus interrupts the message.
+    announceMessage: message =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true
+      }),
+    isScreenReaderEnabled: AccessibilityInfo.isScreenReaderEnabled,
     setNativeTheme: preference =>
       Appearance.setColorScheme(
         preference === 'system' ? 'unspecified' : preference

@@ -41,6 +41,9 @@ export interface FilePicker {
 export interface Device {
   locale: DeviceLocale;
   playHaptic: (intent: HapticIntent) => void;
+  /** Has VoiceOver or TalkBack read `message`. */
+  announceMessage: (message: string) => void;
+  isScreenReaderEnabled: () => Promise<boolean>;
   /** Themes the system's own views, such as the keyboard and the pickers. */
   setNativeTheme: (preference: ThemePreference) => void;
   /** Keeps the screen on until the returned function is called. */

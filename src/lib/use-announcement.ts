@@ -1,17 +1,20 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useDevice } from '@/lib/device';
 
 /** Long enough that the intermediate results of typing a number are skipped. */
 const DEBOUNCE_MS = 700;
 
-/** Has VoiceOver or TalkBack read `message`. */
-export function announceMessage(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+/** Announces `message` when the caller mounts, and each time it changes. */
+export function useAnnouncement(message: string): void {
+  const { announceMessage } = useDevice();
+
+  useEffect(() => announceMessage(message), [message, announceMessage]);
 }
 
 /** Announces `message` each time it changes while the caller's screen is focused. */
 export function useChangeAnnouncement(message: string | null): void {
+  const { announceMessage } = useDevice();
   const navigation = use(NavigationContext);
   const previousMessage = useRef(message);
 
@@ -26,5 +29,5 @@ export function useChangeAnnouncement(message: string | null): void {
     const timer = setTimeout(() => announceMessage(message), DEBOUNCE_MS);
 
     return () => clearTimeout(timer);
-  }, [message, navigation]);
+  }, [message, navigation, announceMessage]);
 }

@@ -26,8 +26,8 @@ import { FONT_FAMILY } from '@/theme/typography';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 60;
-/** Gives a long label, such as "Налаштування", more than a fifth of the bar. */
-const MIN_WIDTH_PER_CHARACTER = 8;
+/** A label with more characters, such as "Налаштування", gets a wider tab. */
+const STANDARD_LABEL_LENGTH = 8;
 
 const CALCULATOR_TABS: (keyof TabParamList)[] = [
   'OneRepMax',
@@ -76,7 +76,7 @@ export function TabNavigator(): ReactNode {
         tabBarIconStyle: styles.iconPill,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarItemStyle: {
-          minWidth: tabs[route.name].length * MIN_WIDTH_PER_CHARACTER
+          flex: Math.max(tabs[route.name].length, STANDARD_LABEL_LENGTH)
         },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
@@ -102,6 +102,9 @@ const useStyles = createStylesHook(colors => ({
   },
   activeIconPill: { backgroundColor: colors.accentTint },
   label: {
+    // On a narrow phone the label needs the tab's padding too.
+    maxWidth: '125%',
+    marginHorizontal: -5,
     marginTop: 2,
     fontFamily: FONT_FAMILY.medium,
     fontSize: 11,

@@ -28,6 +28,8 @@ export function createFakeDevice({ languageCode = 'en' } = {}) {
   const device = {
     locale: { languageCode, uses24HourClock: true },
     playHaptic: jest.fn(),
+    announceMessage: jest.fn(),
+    isScreenReaderEnabled: jest.fn(async () => false),
     setNativeTheme: jest.fn(),
     isScreenKeptAwake: false,
     keepScreenAwake() {

@@ -20,8 +20,10 @@ export function getLoadRowLabels() {
 }
 
 export async function renderWarmup(workingWeightText, settings) {
-  await renderApp({ settings });
+  const app = await renderApp({ settings });
   await enterWorkingWeight(workingWeightText);
+
+  return app;
 }
 
 export function expectLoad(weightText) {

@@ -46,7 +46,7 @@ export function Dialog({
     <Root open onOpenChange={onClose} style={styles.root}>
       <Portal>
         <Overlay style={{ ...styles.overlay, paddingVertical }}>
-          <Content style={styles.dialog}>
+          <Content accessibilityViewIsModal style={styles.dialog}>
             <ScrollView bounces={false} contentContainerStyle={styles.content}>
               <Title asChild>
                 <Text variant="subheading">{title}</Text>

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
 import { useLocale } from '@/i18n/locale';
-import { announceMessage } from '@/lib/use-announcement';
+import { useDevice } from '@/lib/device';
 import { SPACE } from '@/theme/metrics';
 
 interface NumberFieldProps {
@@ -40,6 +40,7 @@ export function NumberField({
   onBlur
 }: NumberFieldProps): ReactNode {
   const { messages, formatFieldNumber } = useLocale();
+  const { announceMessage } = useDevice();
   const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const fullLabel = unitLabel === undefined ? label : `${label}, ${unitLabel}`;

@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useModalRegistration } from '@/components/ui/modal-layer';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/locale';
-import { announceMessage } from '@/lib/use-announcement';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 
@@ -70,7 +70,7 @@ function SheetContent({
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   useModalRegistration();
 
-  useEffect(() => announceMessage(title), [title]);
+  useAnnouncement(title);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
@@ -89,7 +89,7 @@ function SheetContent({
     <BottomSheetScrollView>
       <View
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={[styles.content, { paddingBottom }]}
       >

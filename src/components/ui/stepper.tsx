@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/locale';
-import { announceMessage } from '@/lib/use-announcement';
+import { useDevice } from '@/lib/device';
 import { SPACE } from '@/theme/metrics';
 
 interface StepperOption<Value> {
@@ -31,6 +31,7 @@ export function Stepper<Value>({
   onChange
 }: StepperProps<Value>): ReactNode {
   const { fields } = useLocale().messages;
+  const { announceMessage } = useDevice();
   const index = options.findIndex(option => option.value === value);
   const selectedOption = options[index]!;
 
@@ -67,6 +68,12 @@ export function Stepper<Value>({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  value: { flexGrow: 1, minWidth: 48, textAlign: 'center' }
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.xs
+  },
+  // No `flexGrow`: on a phone, a row with a growing child takes all available width.
+  value: { minWidth: 48, textAlign: 'center' }
 });

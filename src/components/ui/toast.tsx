@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/icon';
 import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
-import { announceMessage } from '@/lib/use-announcement';
+import { useAnnouncement } from '@/lib/use-announcement';
 import type { ForegroundColor } from '@/theme/colors';
 import { FLOATING_SHADOW, RADIUS, SPACE } from '@/theme/metrics';
 import { FADE_DURATION_MS } from '@/theme/motion';
@@ -28,7 +28,7 @@ export function Toast({
 }: ToastProps): ReactNode {
   const styles = useStyles();
 
-  useEffect(() => announceMessage(message), [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { serializeStoredFile } from '@/storage/stored-file';
 import {
   doubleTapButton,
@@ -112,11 +111,11 @@ describe('Import', () => {
   });
 
   test('announces its result', async () => {
-    await renderImportPreview(buildCsv({}, {}));
+    const { device } = await renderImportPreview(buildCsv({}, {}));
 
     await pressButton('Import');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(device.announceMessage).toHaveBeenLastCalledWith(
       '2 sets added to your log.'
     );
   });

@@ -134,3 +134,13 @@ test('a row whose swipe ends on another tab is usable after Undo', async () => {
 
   expect(screen.getByRole('button', { name: /^Bench/ })).toBeEnabled();
 });
+
+test('Undo stays longer while a screen reader is on', async () => {
+  const { device } = await renderTab('Log', { entries });
+  device.isScreenReaderEnabled.mockResolvedValue(true);
+
+  await swipeEntry(bench);
+  await advanceTime(25_000);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+});

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { enterSet, pressButton, switchUnit } from '../../support/actions';
 import { advanceTime, renderApp } from '../../support/render-app';
 
@@ -78,23 +77,23 @@ test('1000 kg stays valid when it is shown as 2204.6 lb', async () => {
 });
 
 test('only the final result of typing is announced', async () => {
-  await renderApp();
+  const { device } = await renderApp();
 
   ['1', '10', '100'].forEach(weight => enterSet({ weight, reps: '5' }));
   await advanceTime(1000);
 
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+  expect(device.announceMessage.mock.calls).toEqual([
     ['Estimated 1RM, 114.5\u00a0kg']
   ]);
 });
 
 test('an error is announced', async () => {
-  await renderApp();
+  const { device } = await renderApp();
 
   enterSet({ reps: '13' });
   await advanceTime(1000);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(device.announceMessage).toHaveBeenCalledWith(
     'Estimates limited to 12 reps'
   );
 });

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { openTab, pressButton, saveSet } from '../../support/actions';
 import { buildEntry } from '../../support/factories';
 import { advanceTime, renderApp } from '../../support/render-app';
@@ -42,13 +41,11 @@ test('Save shows a short toast', async () => {
 });
 
 test('Save is announced', async () => {
-  await renderApp();
+  const { device } = await renderApp();
 
   await saveSet(set);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Saved'
-  );
+  expect(device.announceMessage).toHaveBeenCalledWith('Saved');
 });
 
 test('Save plays a haptic', async () => {

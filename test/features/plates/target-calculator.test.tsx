@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { switchUnit } from '../../support/actions';
 import { buildInventory } from '../../support/equipment';
 import { enterTargetWeight, expectLoad } from '../../support/plate-actions';
@@ -63,12 +62,12 @@ test.each([
 });
 
 test('the result is announced', async () => {
-  await renderApp();
+  const { device } = await renderApp();
 
   await enterTargetWeight('60');
   await advanceTime(1000);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(device.announceMessage).toHaveBeenLastCalledWith(
     '60\u00a0kg. Exact. Per side: 1 × 20\u00a0kg'
   );
 });

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -60,12 +59,12 @@ describe('the chart', () => {
   });
 
   test('announces the summary of a newly selected range', async () => {
-    await renderProgress('Squat', { entries });
+    const { device } = await renderProgress('Squat', { entries });
 
     await selectOption('All time');
     await advanceTime(1000);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect(device.announceMessage).toHaveBeenCalledWith(
       expect.stringContaining('5 training days')
     );
   });

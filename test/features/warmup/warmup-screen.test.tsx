@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import {
   openTab,
   renderTab,
@@ -119,11 +118,11 @@ test('a unit switch plans the converted weight with lb plates', async () => {
 });
 
 test('the loads are announced', async () => {
-  await renderWarmup('100');
+  const { device } = await renderWarmup('100');
 
   await advanceTime(1000);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(device.announceMessage).toHaveBeenLastCalledWith(
     expect.stringMatching(/^40\skg, 60\skg, 80\skg, Working set, 100\skg/)
   );
 });

@@ -1,5 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useFileActions } from '@/features/backup/hooks/use-file-actions';
@@ -10,7 +10,7 @@ import {
 } from '@/features/backup/import-failure';
 import type { Messages } from '@/i18n/en';
 import { useLocale } from '@/i18n/locale';
-import { announceMessage } from '@/lib/use-announcement';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 function describeFailure(
   failure: ImportFailure,
@@ -38,7 +38,7 @@ export function ImportFailureNotice({
   const title = backup.failureTitles[failure.reason];
   const message = `${describeFailure(failure, backup)} ${backup.nothingChanged}`;
 
-  useEffect(() => announceMessage(`${title}. ${message}`), [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <EmptyState icon={FileX} title={title} message={message}>

@@ -1,11 +1,11 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { ImportChanges } from '@/features/backup/hooks/use-import-actions';
 import { useLocale } from '@/i18n/locale';
 import { useStackNavigation } from '@/lib/routes';
-import { announceMessage } from '@/lib/use-announcement';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 interface ImportResultProps {
   changes: ImportChanges;
@@ -25,7 +25,7 @@ export function ImportResult({
     .filter(Boolean)
     .join(' ');
 
-  useEffect(() => announceMessage(message), [message]);
+  useAnnouncement(message);
 
   return (
     <EmptyState icon={FileCheck} title={backup.resultTitle} message={message}>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
@@ -10,7 +10,7 @@ import type { Log } from '@/domain/log-entry';
 import type { ImportPlan, SkippedRows } from '@/features/backup/import-plan';
 import type { Messages } from '@/i18n/en';
 import { useLocale, type Locale } from '@/i18n/locale';
-import { announceMessage } from '@/lib/use-announcement';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { SPACE } from '@/theme/metrics';
 
 function formatDateRange(entries: Log, { formatDate }: Locale): string {
@@ -28,7 +28,7 @@ function AddedSetsCard({ entries }: { entries: Log }): ReactNode {
     entries.length > 0 ? formatDateRange(entries, locale) : backup.noNewSets;
   const description = `${backup.setsToAdd}, ${count}, ${detail}`;
 
-  useEffect(() => announceMessage(description), [description]);
+  useAnnouncement(description);
 
   return (
     <Card accessible aria-label={description} style={styles.readout}>

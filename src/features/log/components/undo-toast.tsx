@@ -1,30 +1,37 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Toast } from '@/components/ui/toast';
 import { useLocale } from '@/i18n/locale';
+import { useDevice } from '@/lib/device';
 import { useActions, useAppState } from '@/store/store-hooks';
 
 const UNDO_PERIOD_MS = 5000;
+/** Moving a screen reader's focus to the button takes longer than a tap. */
+const SCREEN_READER_UNDO_PERIOD_MS = 30_000;
 
-export function UndoToast(): ReactNode {
-  const { messages } = useLocale();
-  const { undoDeletions, endUndoPeriod } = useActions();
-  const deletedCount = useAppState(state => state.deletedEntries.length);
+function useUndoPeriodMs(): number {
+  const { isScreenReaderEnabled } = useDevice();
+  const [hasScreenReader, setHasScreenReader] = useState(false);
 
   useEffect(() => {
-    if (deletedCount === 0) {
-      return;
-    }
+    void isScreenReaderEnabled().then(setHasScreenReader);
+  }, [isScreenReaderEnabled]);
 
-    const timer = setTimeout(endUndoPeriod, UNDO_PERIOD_MS);
+  return hasScreenReader ? SCREEN_READER_UNDO_PERIOD_MS : UNDO_PERIOD_MS;
+}
+
+function OpenUndoToast({ deletedCount }: { deletedCount: number }): ReactNode {
+  const { messages } = useLocale();
+  const { undoDeletions, endUndoPeriod } = useActions();
+  const periodMs = useUndoPeriodMs();
+
+  // Each further deletion restarts the period.
+  useEffect(() => {
+    const timer = setTimeout(endUndoPeriod, periodMs);
 
     return () => clearTimeout(timer);
-  }, [deletedCount, endUndoPeriod]);
-
-  if (deletedCount === 0) {
-    return null;
-  }
+  }, [deletedCount, periodMs, endUndoPeriod]);
 
   return (
     <Toast
@@ -39,4 +46,10 @@ export function UndoToast(): ReactNode {
       />
     </Toast>
   );
+}
+
+export function UndoToast(): ReactNode {
+  const deletedCount = useAppState(state => state.deletedEntries.length);
+
+  return deletedCount > 0 && <OpenUndoToast deletedCount={deletedCount} />;
 }
