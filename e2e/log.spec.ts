@@ -77,6 +77,18 @@ test('scrolling reaches the oldest of 1,000 entries', async ({ page }) => {
   }).toPass({ timeout: 60_000 });
 });
 
+test('pressing the active Log tab scrolls to the top', async ({ page }) => {
+  await openApp(page, { query: '?entryCount=100' });
+  await openTab(page, 'Log');
+  await page.getByTestId('history-list').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByText('Total volume')).not.toBeInViewport();
+
+  await openTab(page, 'Log');
+
+  await expect(page.getByText('Total volume')).toBeInViewport();
+});
+
 test('the language and the theme survive a reload', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');

@@ -80,14 +80,17 @@ export function resolveExerciseName(log: Log, text: string): string {
 
 /**
  * Returns the named exercises that match `text`, the most recent first. A
- * complete name filters nothing, so the next exercise stays one tap away.
+ * complete name leads the list and filters nothing, so all others stay available.
  */
 export function suggestExercises(log: Log, text: string): Exercise[] {
-  const queryKey = findExercise(log, text) ? '' : getExerciseKey(text);
+  const exercises = listExercises(log);
+  const exactMatch = findExercise(log, text);
+  const queryKey = getExerciseKey(text);
+  const matches = exactMatch
+    ? [exactMatch, ...exercises.filter(exercise => exercise !== exactMatch)]
+    : exercises.filter(({ key }) => key.includes(queryKey));
 
-  return listExercises(log)
-    .filter(
-      ({ key, name }) => key.includes(queryKey) && name !== UNNAMED_EXERCISE
-    )
+  return matches
+    .filter(({ name }) => name !== UNNAMED_EXERCISE)
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -57,25 +57,3 @@ export function getPreviousDayEntries(log: Log, today: Date): Log {
     ? log.slice(countEntriesBeforeDay(log, lastEntry.createdAt), endIndex)
     : [];
 }
-
-export interface WeightGroup {
-  weightKg: number;
-  repCounts: number[];
-}
-
-/** Groups consecutive entries that have the same weight. */
-export function groupByWeight(entries: Log): WeightGroup[] {
-  const groups: WeightGroup[] = [];
-
-  for (const { weightKg, reps } of entries) {
-    const lastGroup = groups.at(-1);
-
-    if (lastGroup?.weightKg === weightKg) {
-      lastGroup.repCounts.push(reps);
-    } else {
-      groups.push({ weightKg, repCounts: [reps] });
-    }
-  }
-
-  return groups;
-}

@@ -24,6 +24,8 @@ interface WeightFieldProps {
   label: string;
   unit: Unit;
   draft: WeightDraft;
+  /** What + enters in an empty field, if it is more than one step. */
+  startWeight?: number;
   onChange: (draft: WeightDraft) => void;
 }
 
@@ -31,6 +33,7 @@ export function WeightField({
   label,
   unit,
   draft,
+  startWeight = 0,
   onChange
 }: WeightFieldProps): ReactNode {
   const { messages, formatFieldNumber, formatWeight } = useLocale();
@@ -38,6 +41,8 @@ export function WeightField({
   const content = getDraftContent(draft, unit);
   const text =
     typeof content === 'number' ? formatFieldNumber(content) : content;
+  const step = WEIGHT_STEP[unit];
+  const increase = text === '' ? Math.max(startWeight, step) : step;
   const maximum = MAX_WEIGHT[unit];
   // The two maximums differ slightly, and a draft is checked in its own unit.
   const draftUnit = 'unit' in draft ? draft.unit : unit;
@@ -52,8 +57,8 @@ export function WeightField({
       errorMessage={
         error && getWeightErrorMessage(error, maximumText, messages)
       }
-      decreasedValue={stepInput(text, -WEIGHT_STEP[unit], maximum)}
-      increasedValue={stepInput(text, WEIGHT_STEP[unit], maximum)}
+      decreasedValue={stepInput(text, -step, maximum)}
+      increasedValue={stepInput(text, increase, maximum)}
       onChangeText={nextText => onChange({ text: nextText, unit })}
     />
   );

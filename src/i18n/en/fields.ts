@@ -3,6 +3,7 @@ export const fields = {
   reps: 'Reps',
   exercise: 'Exercise',
   exercisePlaceholder: 'Optional',
+  newExercise: 'New exercise',
   decrease: (label: string) => `Decrease ${label.toLowerCase()}`,
   increase: (label: string) => `Increase ${label.toLowerCase()}`,
   clear: (label: string) => `Clear ${label.toLowerCase()}`,

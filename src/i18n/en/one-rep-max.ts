@@ -1,6 +1,6 @@
 export const oneRepMax = {
   estimate: 'Estimated 1RM',
-  average: 'Estimated 1RM · average',
+  average: 'One-rep max · average estimate',
   epley: 'Epley',
   brzycki: 'Brzycki',
   loadTable: 'Load table',

@@ -32,6 +32,7 @@ export const plates = {
   weightKept: (error: string, weight: string) =>
     `${error}. Still using ${weight}.`,
   inventoryTitle: 'Your plates',
+  limitedPairs: (sizes: string) => `${sizes}, limited pairs`,
   inventoryUnit: 'Plate set',
   inventoryUnits: { kg: 'Kilogram', lb: 'Pound' },
   pairsOwned: 'Pairs you own',

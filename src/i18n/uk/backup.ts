@@ -32,19 +32,19 @@ export const backup: Messages['backup'] = {
     tooHeavy: 'Завелика вага',
     futureDate: 'Дата в майбутньому',
     invalidDate: 'Незрозуміла дата',
-    invalidNumber: 'Неясна вага чи повторення',
+    invalidNumber: 'Незрозуміла вага чи повторення',
     unknownUnit: 'Невідома одиниця ваги',
     malformed: 'Зайві чи відсутні клітинки'
   },
-  dateRemedy: 'Пишіть дати як 2026-03-25',
-  numberRemedy: 'Пишіть числа як 82,5 або 1000',
+  dateRemedy: 'Приклад дати: 2026-03-25',
+  numberRemedy: 'Приклади чисел: 82,5 або 1000',
   firstSkippedRow: (rowNumber, count) =>
     count === 1 ? `Рядок ${rowNumber}` : `Уперше в рядку ${rowNumber}`,
   unitQuestion: 'Кілограми чи фунти?',
   unitHint: 'У файлі не вказано одиницю ваги. Наприклад:',
   dateQuestion: 'Яка це дата?',
   dateHint: 'У цьому файлі не відрізнити день від місяця. Наприклад:',
-  settingsQuestion: 'Відновити й параметри?',
+  settingsQuestion: 'Відновити налаштування?',
   settingsHint:
     'Копія має власні налаштування: одиниці, тему, мову, гриф, диски, розминку й таймер відпочинку.',
   restoreSettings: 'Відновити',

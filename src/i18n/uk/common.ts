@@ -38,7 +38,7 @@ export const common: Messages['common'] = {
   close: 'Закрити',
   delete: 'Видалити',
   done: 'Готово',
-  retry: 'Спробувати ще',
+  retry: 'Спробувати ще раз',
   save: 'Зберегти',
   undo: 'Повернути',
   noValue: 'Немає значення'

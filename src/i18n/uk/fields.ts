@@ -5,6 +5,7 @@ export const fields: Messages['fields'] = {
   reps: 'Повторення',
   exercise: 'Вправа',
   exercisePlaceholder: 'Необов’язково',
+  newExercise: 'Нова вправа',
   decrease: label => `Зменшити: ${label.toLowerCase()}`,
   increase: label => `Збільшити: ${label.toLowerCase()}`,
   clear: label => `Очистити: ${label.toLowerCase()}`,

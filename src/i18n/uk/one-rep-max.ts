@@ -2,10 +2,10 @@ import type { Messages } from '@/i18n/en';
 
 export const oneRepMax: Messages['oneRepMax'] = {
   estimate: 'Розрахунковий 1ПМ',
-  average: '1ПМ · середнє',
+  average: 'Разовий максимум · середнє',
   epley: 'Еплі',
   brzycki: 'Бжицький',
-  loadTable: 'Таблиця ваг',
+  loadTable: 'Таблиця навантажень',
   loadTables: { repMax: 'Максимуми', percent: 'Відсотки' },
   planWarmup: 'Спланувати розминку',
   lastTime: sets => `Минулого разу: ${sets}`,

@@ -3,7 +3,7 @@ import { formatUkrainianCount } from '@/i18n/plurals';
 
 export const plates: Messages['plates'] = {
   mode: 'Режим калькулятора',
-  modes: { target: 'Підібрати', reverse: 'Порахувати' },
+  modes: { target: 'За вагою', reverse: 'За дисками' },
   targetWeight: 'Потрібна вага',
   targetPrompt: 'Введіть потрібну вагу',
   load: 'Вага штанги',
@@ -11,7 +11,7 @@ export const plates: Messages['plates'] = {
   closest: 'Найближче',
   barOnly: 'Лише гриф',
   aboveInventory: 'Для цієї ваги ваших дисків не вистачає.',
-  perSide: 'На бік',
+  perSide: 'На кожен бік',
   noPlates: 'Без дисків',
   collar: weight => `Замок ${weight}`,
   bar: weight => `Гриф ${weight}`,
@@ -29,9 +29,10 @@ export const plates: Messages['plates'] = {
   barWeight: 'Вага грифа',
   defaultBarWeight: 'Типова вага грифа',
   customBar: 'Інша',
-  customBarWeight: 'Свій гриф',
+  customBarWeight: 'Інша вага',
   weightKept: (error, weight) => `${error}. Поточне значення: ${weight}.`,
   inventoryTitle: 'Ваші диски',
+  limitedPairs: sizes => `${sizes}, кількість обмежена`,
   inventoryUnit: 'Набір дисків',
   inventoryUnits: { kg: 'Кілограмові', lb: 'Фунтові' },
   pairsOwned: 'Кількість пар',
@@ -41,9 +42,9 @@ export const plates: Messages['plates'] = {
   inventoryHint: 'Вимкніть ∞, щоб указати кількість пар.',
   collars: 'Замки',
   collarWeight: 'Один замок',
-  collarHint: 'Два замки входять у кожну вагу, крім порожнього грифа.',
-  reset: 'Скинути до типових',
-  resetTitle: 'Скинути до типових?',
+  collarHint: 'Вага штанги з дисками враховує два замки.',
+  reset: 'Скинути набір дисків',
+  resetTitle: 'Скинути набір дисків?',
   resetMessages: {
     kg: 'Ви повернетеся до типового набору в кілограмах: без обмежень і без замків.',
     lb: 'Ви повернетеся до типового набору у фунтах: без обмежень і без замків.'

@@ -36,13 +36,13 @@ export const progress: Messages['progress'] = {
   dayTickPattern: 'dd.MM',
   estimateOnDate: (estimate, date) => `${date} — ${estimate}`,
   chartSummary: ({ dayCount, first, last, change, best }) =>
-    `Графік розрахункового 1ПМ, ${formatUkrainianCount(dayCount, { one: 'день', few: 'дні', many: 'днів' })} тренувань. Початок: ${first}. Кінець: ${last}. Зміна: ${change}, найкращий: ${best}.`,
+    `Графік розрахункового 1ПМ, ${formatUkrainianCount(dayCount, { one: 'день', few: 'дні', many: 'днів' })} тренувань. Початок: ${first}. Кінець: ${last}. Зміна: ${change}, максимум: ${best}.`,
   singleDaySummary: day =>
     `Графік розрахункового 1ПМ, 1 день тренувань: ${day}.`,
   singleDayNote:
     'За цей період є один день тренувань. Зміна з’явиться після другого.',
   change: 'Зміна',
-  bestInRange: 'Найкращий за період',
+  bestInRange: 'Максимум за період',
   emptyRangeTitle: 'За цей період підходів немає',
   emptyRangeMessage: date => `Останній був ${date}.`,
   showAllTime: 'Показати все',
@@ -55,7 +55,7 @@ export const progress: Messages['progress'] = {
   renameTitle: 'Нова назва',
   name: 'Назва',
   renameNote: (count, name) =>
-    `Зміна охопить ${common.setCount(count)} вправи «${name}». Щоб об’єднати дві вправи, введіть назву іншої.`,
+    `Буде перейменовано ${common.setCount(count)} вправи «${name}». Щоб об’єднати дві вправи, введіть назву іншої.`,
   renamed: 'Назву змінено',
   discardMessage: 'Нову назву не збережено.',
   mergeTitle: 'Об’єднати вправи?',

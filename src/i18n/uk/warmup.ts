@@ -11,5 +11,5 @@ export const warmup: Messages['warmup'] = {
   noChange: 'Диски міняти не треба',
   fewerChanges: 'Менше замін дисків',
   fewerChangesDescription:
-    'Трохи змінює ваги розминки, щоб ви рідше міняли диски.'
+    'Трохи змінює вагу в підходах розминки, щоб рідше міняти диски.'
 };

@@ -27,7 +27,7 @@ async function openInventory(settings) {
 test('the plate set shown in Settings opens the inventory', async () => {
   await renderTab('Settings', { settings: homeGymSettings });
 
-  await pressButton(/20 · 2\.5 kg$/);
+  await pressButton(/20 · 2\.5 kg, limited pairs$/);
 
   expect(screen.getByLabelText('Pairs of 20 kg, 2')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { switchUnit } from '../../support/actions';
+import { pressButton, switchUnit } from '../../support/actions';
 import { buildInventory } from '../../support/equipment';
 import { enterTargetWeight, expectLoad } from '../../support/plate-actions';
 import { advanceTime, renderApp } from '../../support/render-app';
@@ -70,4 +70,13 @@ test('the result is announced', async () => {
   expect(device.announceMessage).toHaveBeenLastCalledWith(
     '60\u00a0kg. Exact. Per side: 1 × 20\u00a0kg'
   );
+});
+
+test('+ in an empty field enters the bar weight', async () => {
+  await renderApp();
+  await enterTargetWeight('');
+
+  await pressButton('Increase target weight');
+
+  expect(screen.getByLabelText('Target weight, kg')).toHaveDisplayValue('20');
 });

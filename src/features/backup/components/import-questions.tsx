@@ -11,6 +11,7 @@ import { DATE_ORDERS } from '@/features/backup/csv/parse-day';
 import type { CsvChoices } from '@/features/backup/csv/parse-row';
 import type { CsvRow } from '@/features/backup/csv/read-rows';
 import type { CsvTable } from '@/features/backup/csv/read-table';
+import { formatSet } from '@/i18n/format-set';
 import { useLocale } from '@/i18n/locale';
 
 export type SettingsChoice = 'restore' | 'keep';
@@ -77,7 +78,7 @@ export function CsvQuestions({
       ? locale.formatWeight(weight, choices.unit)
       : locale.formatNumber(weight);
 
-    return `${name}, ${weightText} ×\u00a0${row.reps}`;
+    return `${name}, ${formatSet(weightText, row.reps)}`;
   }
 
   return (

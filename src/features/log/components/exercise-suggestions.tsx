@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
 import { getExerciseKey } from '@/domain/exercise-name';
 import { suggestExercises, type Exercise } from '@/domain/exercises';
+import { useLocale } from '@/i18n/locale';
 import { useDeferredLog } from '@/store/store-hooks';
-import { SPACE } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 
 interface ExerciseSuggestionsProps {
   text: string;
@@ -15,12 +17,31 @@ export function ExerciseSuggestions({
   text,
   onSelect
 }: ExerciseSuggestionsProps): ReactNode {
+  const { fields } = useLocale().messages;
   const log = useDeferredLog();
-  const suggestions = suggestExercises(log, text);
+  const [pressedKey, setPressedKey] = useState<string | null>(null);
   const selectedKey = getExerciseKey(text);
+  const recentExercises = suggestExercises(log, '');
+  // Only a typed name reorders the chips, so a pressed chip keeps its position.
+  const suggestions =
+    selectedKey === pressedKey ? recentExercises : suggestExercises(log, text);
 
-  if (suggestions.length === 0) {
+  function selectExercise(exercise: Exercise): void {
+    setPressedKey(exercise.key);
+    onSelect(exercise);
+  }
+
+  if (recentExercises.length === 0) {
     return null;
+  }
+
+  // The row keeps its height, so that the fields below it do not move.
+  if (suggestions.length === 0) {
+    return (
+      <View style={styles.noMatch}>
+        <Text color="mutedText">{fields.newExercise}</Text>
+      </View>
+    );
   }
 
   return (
@@ -39,7 +60,7 @@ export function ExerciseSuggestions({
           key={exercise.key}
           label={exercise.name}
           isSelected={exercise.key === selectedKey}
-          onPress={() => onSelect(exercise)}
+          onPress={() => selectExercise(exercise)}
         />
       ))}
     </ScrollView>
@@ -48,5 +69,10 @@ export function ExerciseSuggestions({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg }
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  noMatch: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg
+  }
 });

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -25,6 +26,7 @@ export function LogBrowser({ log }: { log: Log }): ReactNode {
   const [query, setQuery] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const history = useHistory(log);
+  useScrollToTop(listRef);
 
   const isHistory = view === 'history';
   const items = isHistory

@@ -40,15 +40,12 @@ interface SetFieldsProps {
   draft: SetDraft;
   onChange: (changes: Partial<SetDraft>) => void;
   onSelectExercise: (exercise: Exercise) => void;
-  /** Shown between the exercise and the weight. */
-  hint?: ReactNode;
 }
 
 export function SetFields({
   draft,
   onChange,
-  onSelectExercise,
-  hint
+  onSelectExercise
 }: SetFieldsProps): ReactNode {
   const { fields } = useLocale().messages;
   const unit = useSetting('unit');
@@ -63,7 +60,6 @@ export function SetFields({
         onChangeText={exercise => onChange({ exercise })}
       />
       <ExerciseSuggestions text={draft.exercise} onSelect={onSelectExercise} />
-      {hint}
       <WeightField
         label={fields.weight}
         unit={unit}

@@ -4,8 +4,8 @@ import { PressableRow } from '@/components/ui/pressable-row';
 import { Text } from '@/components/ui/text';
 import { isUnnamedExercise } from '@/domain/exercise-name';
 import { findExercise } from '@/domain/exercises';
-import { getPreviousDayEntries, groupByWeight } from '@/domain/training-days';
-import { formatSet } from '@/features/log/format-set';
+import { getPreviousDayEntries } from '@/domain/training-days';
+import { formatSet } from '@/i18n/format-set';
 import { useLocale } from '@/i18n/locale';
 import { useStackNavigation } from '@/lib/routes';
 import { useToday } from '@/lib/use-today';
@@ -31,11 +31,19 @@ export function LastTimeHint({
     return null;
   }
 
-  const setsText = groupByWeight(entries)
-    .map(({ weightKg, repCounts }) =>
-      formatSet(formatLoggedWeight(weightKg, unit), ...repCounts)
-    )
-    .join(' · ');
+  // A whole day does not fit on one line, so "…" stands for the lighter sets.
+  const maxWeightKg = entries.reduce(
+    (maximum, { weightKg }) => Math.max(maximum, weightKg),
+    0
+  );
+  const repCounts = entries
+    .filter(({ weightKg }) => weightKg === maxWeightKg)
+    .map(({ reps }) => reps);
+  const setsText = formatSet(
+    formatLoggedWeight(maxWeightKg, unit),
+    repCounts.join(', ')
+  );
+  const ellipsis = repCounts.length < entries.length ? '\u00a0…' : '';
 
   return (
     <PressableRow
@@ -44,7 +52,7 @@ export function LastTimeHint({
       style={styles.row}
     >
       <Text variant="caption" color="mutedText" style={styles.text}>
-        {messages.oneRepMax.lastTime(setsText)}
+        {messages.oneRepMax.lastTime(setsText + ellipsis)}
       </Text>
     </PressableRow>
   );

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import type { Exercise } from '@/domain/exercises';
-import type { LogEntry } from '@/domain/log-entry';
+import type { Log, LogEntry } from '@/domain/log-entry';
 import { findLatestEntry } from '@/domain/log-order';
 import {
   createSetDraft,
   EMPTY_SET_DRAFT,
   type SetDraft
 } from '@/domain/set-draft';
-import { useAppState } from '@/store/store-hooks';
+import { useFocusedLog } from '@/store/store-hooks';
 
 interface SetForm {
   draft: SetDraft;
@@ -17,19 +17,15 @@ interface SetForm {
 }
 
 /**
- * Holds the entry that prefills the form, initially the latest one. It follows
- * edits and renames, so that a corrected typo is not saved again.
+ * Returns the values of the entry with `entryId`, or else of the latest one. They
+ * are read from `log`, so that a corrected or deleted typo is not saved again.
  */
-function usePrefillEntry(): [LogEntry | undefined, (entry: LogEntry) => void] {
-  const log = useAppState(state => state.entries);
-  const [entry, setEntry] = useState(() => findLatestEntry(log, new Date()));
-  const currentEntry = entry && log.findLast(({ id }) => id === entry.id);
+function createPrefill(log: Log, entryId: string | null): SetDraft {
+  const selectedEntry =
+    entryId === null ? undefined : log.findLast(({ id }) => id === entryId);
+  const entry = selectedEntry ?? findLatestEntry(log, new Date());
 
-  if (currentEntry && currentEntry !== entry) {
-    setEntry(currentEntry);
-  }
-
-  return [entry, setEntry];
+  return entry ? createSetDraft(entry) : EMPTY_SET_DRAFT;
 }
 
 /** Omits the name and any field that was cleared. */
@@ -45,21 +41,22 @@ function getTypedNumbers({
 
 /** The 1RM form: a prefill, overridden by what was typed since the last save. */
 export function useSetForm(): SetForm {
-  const [prefillEntry, setPrefillEntry] = usePrefillEntry();
+  const log = useFocusedLog();
+  const [prefillId, setPrefillId] = useState<string | null>(null);
   const [typedValues, setTypedValues] = useState<Partial<SetDraft>>({});
-  const prefill = prefillEntry ? createSetDraft(prefillEntry) : EMPTY_SET_DRAFT;
+  const prefill = createPrefill(log, prefillId);
 
   function changeDraft(changes: Partial<SetDraft>): void {
     setTypedValues(previousValues => ({ ...previousValues, ...changes }));
   }
 
   function selectExercise({ lastEntry }: Exercise): void {
-    setPrefillEntry(lastEntry);
+    setPrefillId(lastEntry.id);
     setTypedValues(getTypedNumbers);
   }
 
   function continueFromEntry(savedEntry: LogEntry): void {
-    setPrefillEntry(savedEntry);
+    setPrefillId(savedEntry.id);
     setTypedValues({});
   }
 

@@ -21,11 +21,11 @@ export function OneRepMaxScreen(): ReactNode {
       <Stack>
         <SetFields
           draft={draft}
-          hint={<LastTimeHint exerciseName={draft.exercise} />}
           onChange={changeDraft}
           onSelectExercise={selectExercise}
         />
         <EstimateCard estimate={estimate} />
+        <LastTimeHint exerciseName={draft.exercise} />
       </Stack>
       <LoadTable oneRepMaxKg={estimate && estimate.average} />
     </Screen>

@@ -22,11 +22,16 @@ export function InventoryLinkRow(): ReactNode {
   const locale = useLocale();
   const equipment = useEquipment();
   const navigation = useStackNavigation();
+  const { plates } = locale.messages;
+  const sizesText = formatPlateSizes(equipment, locale);
+  const isLimited = getOwnedStock(equipment.inventory).some(
+    ({ pairCount }) => pairCount !== 'unlimited'
+  );
 
   return (
     <ActionRow
-      label={locale.messages.plates.inventoryTitle}
-      description={formatPlateSizes(equipment, locale)}
+      label={plates.inventoryTitle}
+      description={isLimited ? plates.limitedPairs(sizesText) : sizesText}
       onPress={() => navigation.navigate('PlateInventory')}
     />
   );

@@ -36,6 +36,7 @@ export function TargetCalculator({
         label={plates.targetWeight}
         unit={equipment.unit}
         draft={draft}
+        startWeight={equipment.barWeight}
         onChange={onChange}
       />
       <Card>

@@ -11,6 +11,7 @@ import type { WarmupStep } from '@/domain/warmup/schemes';
 import { LoadStatusBadge } from '@/features/plates/components/load-status-badge';
 import { PlateTags } from '@/features/plates/components/plate-tags';
 import { describeResult, describeStack } from '@/features/plates/plate-text';
+import { formatSet } from '@/i18n/format-set';
 import { NO_VALUE, useLocale, type Locale } from '@/i18n/locale';
 import { useEquipment } from '@/store/store-hooks';
 import { RADIUS, SPACE } from '@/theme/metrics';
@@ -73,7 +74,7 @@ export function WarmupSetRow({
             color={load ? 'text' : 'mutedText'}
             isTabular
           >
-            {weightText ?? NO_VALUE} ×&nbsp;{reps}
+            {formatSet(weightText ?? NO_VALUE, reps)}
           </Text>
           <Text color="mutedText" isTabular>
             {percent}%

@@ -35,6 +35,7 @@ export function WarmupScreen({ route }: TabScreenProps<'Warmup'>): ReactNode {
           label={warmup.workingWeight}
           unit={equipment.unit}
           draft={draft}
+          startWeight={equipment.barWeight}
           onChange={setDraft}
         />
         <SegmentedControl
