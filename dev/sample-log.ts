@@ -83,11 +83,23 @@ export function generateSampleLog(entryCount: number, seed = 1): Log {
   const today = startOfDay(Date.now());
   const entries: LogEntry[] = [];
 
-  for (let age = workoutCount - 1; age >= 0; age -= 1) {
-    const day = subDays(today, 1 + Math.floor(age * DAYS_BETWEEN_WORKOUTS));
+  for (
+    let laterWorkoutCount = workoutCount - 1;
+    laterWorkoutCount >= 0;
+    laterWorkoutCount -= 1
+  ) {
+    const day = subDays(
+      today,
+      1 + Math.floor(laterWorkoutCount * DAYS_BETWEEN_WORKOUTS)
+    );
     const startTime = addMinutes(day, 17 * 60 + getRandom() * 120);
-    const sets = WORKOUTS[age % WORKOUTS.length]!.flatMap(lift =>
-      generateLiftSets(lift, setsPerLift, 1 - age / workoutCount, getRandom)
+    const sets = WORKOUTS[laterWorkoutCount % WORKOUTS.length]!.flatMap(lift =>
+      generateLiftSets(
+        lift,
+        setsPerLift,
+        1 - laterWorkoutCount / workoutCount,
+        getRandom
+      )
     );
 
     sets.forEach((set, setIndex) => {

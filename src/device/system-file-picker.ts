@@ -1,7 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 import { readFileText } from '@/device/read-file-text';
 import type { FilePicker, PickedDirectory } from '@/lib/device';
-import { isRecord } from '@/storage/type-guards';
+import { isObject } from '@/storage/type-guards';
 
 /** Android's and iOS's error codes. */
 const CANCELLATION_CODES: unknown[] = [
@@ -37,7 +37,7 @@ export const systemFilePicker: FilePicker = {
     try {
       return createPickedDirectory(await Directory.pickDirectoryAsync());
     } catch (error) {
-      if (isRecord(error) && CANCELLATION_CODES.includes(error.code)) {
+      if (isObject(error) && CANCELLATION_CODES.includes(error.code)) {
         return null;
       }
 

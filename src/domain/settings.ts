@@ -35,16 +35,6 @@ export interface Settings {
   restSeconds: RestDuration;
 }
 
-/** The settings that hold each unit's equipment. */
-export const EQUIPMENT_SETTING_KEYS = {
-  kg: {
-    barWeight: 'barKg',
-    collarWeight: 'collarKg',
-    inventory: 'inventoryKg'
-  },
-  lb: { barWeight: 'barLb', collarWeight: 'collarLb', inventory: 'inventoryLb' }
-} as const;
-
 export function createDefaultSettings(
   deviceLanguageCode: string | null
 ): Settings {
@@ -65,12 +55,24 @@ export function createDefaultSettings(
 }
 
 export function getEquipment(settings: Settings, unit: Unit): Equipment {
-  const keys = EQUIPMENT_SETTING_KEYS[unit];
+  const isKg = unit === 'kg';
 
   return {
     unit,
-    barWeight: settings[keys.barWeight],
-    collarWeight: settings[keys.collarWeight],
-    inventory: settings[keys.inventory]
+    barWeight: isKg ? settings.barKg : settings.barLb,
+    collarWeight: isKg ? settings.collarKg : settings.collarLb,
+    inventory: isKg ? settings.inventoryKg : settings.inventoryLb
   };
+}
+
+/** The inverse of `getEquipment`. */
+export function getEquipmentSettings({
+  unit,
+  barWeight,
+  collarWeight,
+  inventory
+}: Equipment): Partial<Settings> {
+  return unit === 'kg'
+    ? { barKg: barWeight, collarKg: collarWeight, inventoryKg: inventory }
+    : { barLb: barWeight, collarLb: collarWeight, inventoryLb: inventory };
 }

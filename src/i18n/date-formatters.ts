@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale';
 import { enUS } from 'date-fns/locale/en-US';
 import { uk } from 'date-fns/locale/uk';
 import type { Language } from '@/domain/settings';
@@ -10,21 +11,33 @@ export interface DateFormatters {
   formatTime: (date: Date) => string;
   /** "Mar 2, 2026". */
   formatDate: (date: Date) => string;
+  /** "Mar 2" or "02.03". */
+  formatShortDate: (date: Date) => string;
   /** "Mar". */
   formatMonth: (date: Date) => string;
   /** "Today", "Yesterday" or "Mon, Mar 2", with the year if it is not that of `today`. */
   formatDay: (date: Date, today: Date) => string;
 }
 
-const DATE_STYLES = {
+interface DateStyle {
+  locale: Locale;
+  shortDate: string;
+  monthDay: string;
+  fullDate: string;
+  weekday: string;
+}
+
+const DATE_STYLES: Record<Language, DateStyle> = {
   en: {
     locale: enUS,
+    shortDate: 'MMM d',
     monthDay: 'MMM d',
     fullDate: 'MMM d, yyyy',
     weekday: 'EEE'
   },
   uk: {
     locale: uk,
+    shortDate: 'dd.MM',
     monthDay: 'd MMM',
     fullDate: 'd MMM yyyy',
     weekday: 'EEEEEE'
@@ -40,7 +53,8 @@ export function createDateFormatters(
   messages: Messages,
   uses24HourClock: boolean
 ): DateFormatters {
-  const { locale, monthDay, fullDate, weekday } = DATE_STYLES[language];
+  const { locale, shortDate, monthDay, fullDate, weekday } =
+    DATE_STYLES[language];
   const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
 
   function formatDay(date: Date, today: Date): string {
@@ -64,6 +78,7 @@ export function createDateFormatters(
   return {
     formatTime: date => format(date, timePattern, { locale }),
     formatDate: date => format(date, fullDate, { locale }),
+    formatShortDate: date => format(date, shortDate, { locale }),
     formatMonth: date => format(date, 'LLL', { locale }),
     formatDay
   };

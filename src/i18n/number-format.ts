@@ -10,7 +10,7 @@ function createNumberFormatter(language: Language): (value: number) => string {
   let numberFormat: Intl.NumberFormat | undefined;
 
   return value => {
-    // Construction is slow on Hermes, so an unused language never pays for it.
+    // Construction is slow on Hermes, so it is deferred until the first call.
     numberFormat ??= new Intl.NumberFormat(LOCALE_TAGS[language], {
       maximumFractionDigits: 2
     });
@@ -19,7 +19,7 @@ function createNumberFormatter(language: Language): (value: number) => string {
   };
 }
 
-export const NUMBER_FORMATTERS = {
+export const NUMBER_FORMATTERS: Record<Language, (value: number) => string> = {
   en: createNumberFormatter('en'),
   uk: createNumberFormatter('uk')
 };

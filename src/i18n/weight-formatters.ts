@@ -22,6 +22,11 @@ export interface WeightFormatters {
 
 const DECIMAL_SEPARATORS: Record<Language, string> = { en: '.', uk: ',' };
 
+/** Lets the unit in `weightText` wrap where it does not fit, so that the number never does. */
+export function allowBreakBeforeUnit(weightText: string): string {
+  return weightText.replace(/\u00a0(?=\D)/, ' ');
+}
+
 export function createWeightFormatters(
   language: Language,
   messages: Messages

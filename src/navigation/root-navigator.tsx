@@ -74,7 +74,11 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen
           name="ExerciseProgress"
           component={ExerciseProgressScreen}
-          options={{ title: messages.progress.title }}
+          options={{
+            title: messages.progress.title,
+            // From iOS 26 a right swipe anywhere goes back, which conflicts with scrubbing.
+            fullScreenGestureEnabled: false
+          }}
         />
         <Stack.Screen
           name="RenameExercise"

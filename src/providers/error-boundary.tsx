@@ -5,7 +5,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Sits below the store, so a retry keeps changes that are not saved yet. */
+/** Is mounted inside the store's provider, so a retry keeps changes that are not saved yet. */
 export class ErrorBoundary extends Component<
   { children: ReactNode },
   ErrorBoundaryState

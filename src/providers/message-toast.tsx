@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, type ReactNode } from 'react';
 import { Toast } from '@/components/ui/toast';
-import { useActions, useAppState } from '@/store/store-hooks';
+import { useActions, useStoreState } from '@/store/store-hooks';
 
 const TONES = {
   success: { icon: CircleCheck, iconColor: 'success', durationMs: 2000 },
@@ -13,7 +13,7 @@ const TONES = {
 
 /** Shows the message of the last `showToast` call. */
 export function MessageToast(): ReactNode {
-  const toast = useAppState(state => state.toast);
+  const toast = useStoreState(state => state.toast);
   const { hideToast } = useActions();
 
   useEffect(() => {

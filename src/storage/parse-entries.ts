@@ -4,7 +4,7 @@ import { sortEntries } from '@/domain/log-order';
 import { MAX_REPS } from '@/domain/one-rep-max';
 import { normalizeTimestamp } from '@/domain/timestamp';
 import { MAX_WEIGHT } from '@/domain/units';
-import { isRecord } from '@/storage/type-guards';
+import { isObject } from '@/storage/type-guards';
 
 const MAX_ESTIMATE_KG = 2 * MAX_WEIGHT.kg;
 
@@ -16,7 +16,7 @@ const NORMALIZED_TIMESTAMP_PATTERN = new RegExp(
 );
 
 function hasEntryFields(value: unknown): value is LogEntry {
-  if (!isRecord(value)) {
+  if (!isObject(value)) {
     return false;
   }
 

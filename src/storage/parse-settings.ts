@@ -13,7 +13,7 @@ import {
   type Settings
 } from '@/domain/settings';
 import { UNITS } from '@/domain/units';
-import { isNumberInRange, isRecord } from '@/storage/type-guards';
+import { isNumberInRange, isObject } from '@/storage/type-guards';
 
 function parseOption<Option>(
   value: unknown,
@@ -37,7 +37,7 @@ function parseInventory(
   value: unknown,
   defaultInventory: PlateInventory
 ): PlateInventory {
-  const storedItems = Array.isArray(value) ? value.filter(isRecord) : [];
+  const storedItems = Array.isArray(value) ? value.filter(isObject) : [];
 
   return defaultInventory.map(defaultStock => {
     const { plate } = defaultStock;
@@ -49,7 +49,7 @@ function parseInventory(
 
 /** Never fails: each missing or invalid setting takes its value from `defaults`. */
 export function parseSettings(value: unknown, defaults: Settings): Settings {
-  const stored = isRecord(value) ? value : {};
+  const stored = isObject(value) ? value : {};
 
   return {
     unit: parseOption(stored.unit, UNITS) ?? defaults.unit,

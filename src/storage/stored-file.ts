@@ -2,7 +2,7 @@ import type { Log } from '@/domain/log-entry';
 import type { Settings } from '@/domain/settings';
 import { parseEntries } from '@/storage/parse-entries';
 import { parseSettings } from '@/storage/parse-settings';
-import { isRecord } from '@/storage/type-guards';
+import { isObject } from '@/storage/type-guards';
 
 const FORMAT_VERSION = 1;
 
@@ -38,7 +38,7 @@ export function parseStoredFile(
 ): ParsedStoredFile {
   const file = parseJson(text);
 
-  if (!isRecord(file) || typeof file.version !== 'number') {
+  if (!isObject(file) || typeof file.version !== 'number') {
     return { status: 'corrupt' };
   }
 

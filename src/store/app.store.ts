@@ -1,8 +1,14 @@
 import { createStore } from 'zustand/vanilla';
-import type { Settings } from '@/domain/settings';
+import type { Equipment } from '@/domain/equipment';
+import {
+  getEquipment,
+  getEquipmentSettings,
+  type Settings
+} from '@/domain/settings';
+import type { Unit } from '@/domain/units';
 import type { StoredState } from '@/storage/stored-file';
 import type { StoredFileRepository } from '@/storage/stored-file-repository';
-import type { AppState, StateStore, ToastMessage } from '@/store/app-state';
+import type { StoreState, StateStore, ToastMessage } from '@/store/store-state';
 import {
   createDeletionActions,
   type DeletionActions
@@ -16,6 +22,10 @@ import {
 export interface AppActions
   extends EntryActions, DeletionActions, PersistenceActions {
   updateSettings: (changes: Partial<Settings>) => void;
+  updateEquipment: (
+    unit: Unit,
+    changes: Partial<Omit<Equipment, 'unit'>>
+  ) => void;
   showToast: (toast: ToastMessage) => void;
   hideToast: () => void;
 }
@@ -35,21 +45,26 @@ export function createAppStore({
   repository,
   createId
 }: AppStoreOptions): AppStore {
-  const store = createStore<AppState>(() => ({
+  const store = createStore<StoreState>(() => ({
     ...initialState,
     deletedEntries: [],
     toast: null,
     isSaveFailureShown: false
   }));
 
+  function updateSettings(changes: Partial<Settings>): void {
+    store.setState({ settings: { ...store.getState().settings, ...changes } });
+  }
+
   const actions: AppActions = {
     ...createEntryActions(store, createId),
     ...createDeletionActions(store),
     ...connectPersistence(store, repository),
-    updateSettings: changes =>
-      store.setState(({ settings }) => ({
-        settings: { ...settings, ...changes }
-      })),
+    updateSettings,
+    updateEquipment(unit, changes) {
+      const equipment = getEquipment(store.getState().settings, unit);
+      updateSettings(getEquipmentSettings({ ...equipment, ...changes }));
+    },
     showToast: message =>
       store.setState(({ toast }) => ({
         toast: { ...message, id: (toast?.id ?? 0) + 1 }

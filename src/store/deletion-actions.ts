@@ -1,5 +1,5 @@
 import { removeEntry, restoreEntries } from '@/domain/log-order';
-import type { StateStore } from '@/store/app-state';
+import type { StateStore } from '@/store/store-state';
 
 export interface DeletionActions {
   /** Deletes one entry; `undoDeletions` can restore it until `endUndoPeriod`. */

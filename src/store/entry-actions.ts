@@ -8,7 +8,7 @@ import {
 } from '@/domain/log-entry';
 import { insertEntry, mergeLogs, removeEntry } from '@/domain/log-order';
 import { isNewRecord } from '@/domain/records';
-import type { StateStore } from '@/store/app-state';
+import type { StateStore } from '@/store/store-state';
 
 const DOUBLE_TAP_MS = 500;
 

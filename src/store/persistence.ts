@@ -1,5 +1,5 @@
 import type { StoredFileRepository } from '@/storage/stored-file-repository';
-import type { StateStore } from '@/store/app-state';
+import type { StateStore } from '@/store/store-state';
 
 /** Three frames: feedback paints before serialization blocks the thread. */
 const SAVE_DELAY_MS = 50;

@@ -5,14 +5,15 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Equipment } from '@/domain/equipment';
 import type { Log } from '@/domain/log-entry';
 import { getEquipment, type Settings } from '@/domain/settings';
+import type { Unit } from '@/domain/units';
 import { useRequiredContext } from '@/lib/use-required-context';
-import type { AppState } from '@/store/app-state';
+import type { StoreState } from '@/store/store-state';
 import type { AppActions, AppStore } from '@/store/app.store';
 
 export const StoreContext = createContext<AppStore | null>(null);
 
-export function useAppState<Selection>(
-  select: (state: AppState) => Selection
+export function useStoreState<Selection>(
+  select: (state: StoreState) => Selection
 ): Selection {
   return useStore(useRequiredContext(StoreContext, 'StoreContext'), select);
 }
@@ -24,13 +25,13 @@ export function useActions(): AppActions {
 export function useSetting<Key extends keyof Settings>(
   key: Key
 ): Settings[Key] {
-  return useAppState(state => state.settings[key]);
+  return useStoreState(state => state.settings[key]);
 }
 
-/** Returns the bar, collars and plates of the current unit. */
-export function useEquipment(): Equipment {
-  return useAppState(
-    useShallow(({ settings }) => getEquipment(settings, settings.unit))
+/** Returns the bar, collars and plates of `unit`, by default the current one. */
+export function useEquipment(unit?: Unit): Equipment {
+  return useStoreState(
+    useShallow(({ settings }) => getEquipment(settings, unit ?? settings.unit))
   );
 }
 
@@ -40,7 +41,7 @@ export function useEquipment(): Equipment {
  */
 export function useFocusedLog(): Log {
   const isFocused = useIsFocused();
-  const log = useAppState(state => state.entries);
+  const log = useStoreState(state => state.entries);
   const [focusedLog, setFocusedLog] = useState(log);
 
   if (isFocused && focusedLog !== log) {

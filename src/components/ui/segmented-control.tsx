@@ -16,7 +16,8 @@ interface SegmentOption<Value> {
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly SegmentOption<Value>[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -23,7 +23,6 @@ interface TextFieldProps extends Pick<
 > {
   label: string;
   text: string;
-  errorMessage?: string | null;
   onChangeText: (text: string) => void;
   onFocus?: () => void;
 }
@@ -31,7 +30,6 @@ interface TextFieldProps extends Pick<
 export function TextField({
   label,
   text,
-  errorMessage,
   onChangeText,
   onFocus,
   ...inputProps
@@ -51,7 +49,7 @@ export function TextField({
   }
 
   return (
-    <FieldFrame isFocused={isFocused} errorMessage={errorMessage}>
+    <FieldFrame isFocused={isFocused}>
       <Pressable
         accessible={false}
         tabIndex={-1}

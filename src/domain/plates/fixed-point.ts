@@ -6,6 +6,6 @@ export function toFixedPoint(weight: number): number {
   return Math.round(weight * SCALE);
 }
 
-export function fromFixedPoint(fixedWeight: number): number {
-  return fixedWeight / SCALE;
+export function fromFixedPoint(fixedPointWeight: number): number {
+  return fixedPointWeight / SCALE;
 }

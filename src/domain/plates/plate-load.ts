@@ -1,7 +1,10 @@
 import { countLeadingItems } from '@/domain/binary-search';
 import type { Equipment } from '@/domain/equipment';
 import { fromFixedPoint, toFixedPoint } from '@/domain/plates/fixed-point';
-import { getFixedLoad, type PlateStack } from '@/domain/plates/plate-stack';
+import {
+  getFixedPointLoad,
+  type PlateStack
+} from '@/domain/plates/plate-stack';
 import {
   getSideWeights,
   selectPlates
@@ -20,17 +23,17 @@ export interface PlateResult extends PlateLoad {
   status: LoadStatus;
 }
 
-/** Returns how many achievable loads are lighter than `fixedLoad`. */
-function countLoadsBelow(fixedLoad: number, equipment: Equipment): number {
+/** Returns how many achievable loads are lighter than `fixedPointLoad`. */
+function countLoadsBelow(fixedPointLoad: number, equipment: Equipment): number {
   return countLeadingItems(
     getSideWeights(equipment),
-    sideWeight => getFixedLoad(sideWeight, equipment) < fixedLoad
+    sideWeight => getFixedPointLoad(sideWeight, equipment) < fixedPointLoad
   );
 }
 
 function createLoad(sideWeight: number, equipment: Equipment): PlateLoad {
   return {
-    achieved: fromFixedPoint(getFixedLoad(sideWeight, equipment)),
+    achieved: fromFixedPoint(getFixedPointLoad(sideWeight, equipment)),
     perSide: selectPlates(sideWeight, equipment)
   };
 }
@@ -40,9 +43,9 @@ export function calculatePlateLoad(
   targetWeight: number,
   equipment: Equipment
 ): PlateResult {
-  const fixedTarget = toFixedPoint(targetWeight);
+  const fixedPointTarget = toFixedPoint(targetWeight);
   const sideWeights = getSideWeights(equipment);
-  const upperIndex = countLoadsBelow(fixedTarget, equipment);
+  const upperIndex = countLoadsBelow(fixedPointTarget, equipment);
   const lowerSideWeight = sideWeights[upperIndex - 1] ?? 0;
   const upperSideWeight = sideWeights[upperIndex];
 
@@ -54,8 +57,10 @@ export function calculatePlateLoad(
     return createResult(lowerSideWeight, 'aboveInventory');
   }
 
-  const excess = getFixedLoad(upperSideWeight, equipment) - fixedTarget;
-  const deficit = fixedTarget - getFixedLoad(lowerSideWeight, equipment);
+  const excess =
+    getFixedPointLoad(upperSideWeight, equipment) - fixedPointTarget;
+  const deficit =
+    fixedPointTarget - getFixedPointLoad(lowerSideWeight, equipment);
 
   if (excess === 0) {
     return createResult(upperSideWeight, 'exact');

@@ -36,7 +36,7 @@ export function hasCollars(
 }
 
 /** Returns the fixed-point load with `sideWeight` in plates per side. An empty bar has no collars. */
-export function getFixedLoad(
+export function getFixedPointLoad(
   sideWeight: number,
   { barWeight, collarWeight }: Equipment
 ): number {
@@ -52,7 +52,7 @@ export function getStackLoad(stack: PlateStack, equipment: Equipment): number {
     0
   );
 
-  return fromFixedPoint(getFixedLoad(sideWeight, equipment));
+  return fromFixedPoint(getFixedPointLoad(sideWeight, equipment));
 }
 
 /** Returns `stack` with `delta` more plates of the size `plate`. */

@@ -19,11 +19,11 @@ interface SchemeRamp {
 }
 
 /** What one warm-up set may be changed to. */
-interface SetChoices {
+interface SetCandidates {
   loads: readonly PlateLoad[];
-  fixedSchemeWeight: number;
+  fixedPointSchemeWeight: number;
   /** The least increase from this set to the next. */
-  fixedMinIncrease: number;
+  fixedPointMinIncrease: number;
 }
 
 interface PartialRamp {
@@ -31,10 +31,10 @@ interface PartialRamp {
   cost: number;
 }
 
-function listSetChoices(
+function listSetCandidates(
   { sets, workingWeight, workingLoad }: SchemeRamp,
   equipment: Equipment
-): SetChoices[] {
+): SetCandidates[] {
   const getWeight = (percent: number): number =>
     (workingWeight * percent) / 100;
 
@@ -48,8 +48,8 @@ function listSetChoices(
 
     return {
       loads: [load, ...otherLoads],
-      fixedSchemeWeight: toFixedPoint(getWeight(percent)),
-      fixedMinIncrease: toFixedPoint(
+      fixedPointSchemeWeight: toFixedPoint(getWeight(percent)),
+      fixedPointMinIncrease: toFixedPoint(
         Math.min(
           getWeight(MIN_INCREASE_PERCENT),
           nextLoad.achieved - load.achieved
@@ -61,18 +61,18 @@ function listSetChoices(
 
 /** Returns a set's loads that may precede `nextLoad`, in ascending order of cost. */
 function rankLoads(
-  { loads, fixedSchemeWeight, fixedMinIncrease }: SetChoices,
+  { loads, fixedPointSchemeWeight, fixedPointMinIncrease }: SetCandidates,
   nextLoad: PlateLoad
 ): { load: PlateLoad; cost: number }[] {
   return loads
     .filter(
       load =>
-        toFixedPoint(nextLoad.achieved - load.achieved) >= fixedMinIncrease
+        toFixedPoint(nextLoad.achieved - load.achieved) >= fixedPointMinIncrease
     )
     .map(load => {
       const { takeOff } = getPlateChange(load.perSide, nextLoad.perSide);
       const deviation = Math.abs(
-        toFixedPoint(load.achieved) - fixedSchemeWeight
+        toFixedPoint(load.achieved) - fixedPointSchemeWeight
       );
 
       return { load, cost: countPlates(takeOff) * REMOVAL_COST + deviation };
@@ -91,7 +91,7 @@ export function minimizePlateMoves(
   ramp: SchemeRamp,
   equipment: Equipment
 ): readonly PlateLoad[] {
-  const setChoices = listSetChoices(ramp, equipment);
+  const candidatesBySet = listSetCandidates(ramp, equipment);
   // No two sets share a load object, so a key also identifies its set.
   const bestRampsByNextLoad = new Map<PlateLoad, PartialRamp>();
 
@@ -104,7 +104,7 @@ export function minimizePlateMoves(
     let bestRamp: PartialRamp = { loads: [], cost: Infinity };
 
     for (const { load, cost } of rankLoads(
-      setChoices[setCount - 1]!,
+      candidatesBySet[setCount - 1]!,
       nextLoad
     )) {
       if (cost >= bestRamp.cost) {
@@ -124,5 +124,5 @@ export function minimizePlateMoves(
     return bestRamp;
   }
 
-  return findBestRamp(setChoices.length, ramp.workingLoad).loads;
+  return findBestRamp(candidatesBySet.length, ramp.workingLoad).loads;
 }

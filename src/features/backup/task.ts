@@ -3,7 +3,7 @@ const BATCH_SIZE = 2000;
 /** A long computation that yields its progress, from 0 to 1, between steps. */
 export type Task<Result> = Generator<number, Result>;
 
-interface RunTaskOptions {
+export interface RunTaskOptions {
   onProgress?: (progress: number) => void;
   signal?: AbortSignal;
 }
@@ -40,12 +40,12 @@ export function* scaleProgress<Result>(
 
 /**
  * Returns to the event loop between the steps of `task`, so that the screen
- * renders and handles touches. Resolves to null if `signal` aborts it.
+ * renders and handles touches. Rejects if `signal` aborts it.
  */
 export async function runTask<Result>(
   task: Task<Result>,
   { onProgress, signal }: RunTaskOptions = {}
-): Promise<Result | null> {
+): Promise<Result> {
   while (!signal?.aborted) {
     const step = task.next();
 
@@ -57,5 +57,5 @@ export async function runTask<Result>(
     await new Promise(resolve => setTimeout(resolve, 0));
   }
 
-  return null;
+  throw new Error('The task was aborted through `signal`.');
 }

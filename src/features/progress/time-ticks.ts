@@ -1,6 +1,5 @@
 import type { ScaleTime } from 'd3-scale';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import type { Locale } from '@/i18n/locale';
 
 const TARGET_TICK_COUNT = 6;
@@ -32,9 +31,7 @@ function formatLabels(dates: Date[], locale: Locale): string[] {
     dates.length > 1 && dates.every(date => date.getDate() === 1);
 
   if (!areMonthStarts) {
-    return dates.map(date =>
-      format(date, locale.messages.progress.dayTickPattern)
-    );
+    return dates.map(locale.formatShortDate);
   }
 
   return dates.map(date =>
@@ -59,7 +56,7 @@ function removeOverlaps(ticks: TimeTick[], anchorTick: TimeTick): TimeTick[] {
 
   const outerTicks = [ticks[0]!, ticks.at(-1)!];
 
-  // Of four ticks, the outer two have more room than the first and third.
+  // Of four ticks, the outer two are further apart than the first and third.
   if (ticks.length === 4 && outerTicks.includes(anchorTick)) {
     return removeOverlaps(outerTicks, anchorTick);
   }
@@ -72,7 +69,7 @@ function removeOverlaps(ticks: TimeTick[], anchorTick: TimeTick): TimeTick[] {
   );
 }
 
-/** Returns ticks on calendar boundaries, as many as have room for their labels. */
+/** Returns ticks on calendar boundaries, as many as fit without overlapping labels. */
 export function createTimeTicks(
   timeScale: ScaleTime<number, number>,
   { plotWidth, digitWidth, locale }: TimeAxisOptions

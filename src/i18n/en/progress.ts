@@ -36,8 +36,6 @@ export const progress = {
     year: '1 year',
     all: 'All time'
   },
-  /** A date-fns pattern, short enough for the chart's time axis. */
-  dayTickPattern: 'MMM d',
   estimateOnDate: (estimate: string, date: string) => `${estimate} on ${date}`,
   chartSummary: ({ dayCount, first, last, change, best }: ChartSummaryParts) =>
     `Estimated 1RM chart, ${formatEnglishCount(dayCount, { one: 'training day', other: 'training days' })}: from ${first} to ${last}. Change ${change}, best ${best}.`,

@@ -33,7 +33,6 @@ export const progress: Messages['progress'] = {
     year: '1 рік',
     all: 'Увесь час'
   },
-  dayTickPattern: 'dd.MM',
   estimateOnDate: (estimate, date) => `${date} — ${estimate}`,
   chartSummary: ({ dayCount, first, last, change, best }) =>
     `Графік розрахункового 1ПМ, ${formatUkrainianCount(dayCount, { one: 'день', few: 'дні', many: 'днів' })} тренувань. Початок: ${first}. Кінець: ${last}. Зміна: ${change}, максимум: ${best}.`,

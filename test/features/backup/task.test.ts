@@ -20,9 +20,10 @@ test('runTask processes no batch after an abort', async () => {
   const controller = new AbortController();
   const processBatch = jest.fn(() => controller.abort());
 
-  await runTask(processInBatches(items, processBatch), {
+  const result = runTask(processInBatches(items, processBatch), {
     signal: controller.signal
   });
 
+  await expect(result).rejects.toThrow('aborted');
   expect(processBatch).toHaveBeenCalledTimes(1);
 });

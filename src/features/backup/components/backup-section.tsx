@@ -8,11 +8,11 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useFileActions } from '@/features/backup/hooks/use-file-actions';
 import { useLocale } from '@/i18n/locale';
-import { useAppState } from '@/store/store-hooks';
+import { useStoreState } from '@/store/store-hooks';
 
 export function BackupSection(): ReactNode {
   const { backup } = useLocale().messages;
-  const isLogEmpty = useAppState(state => state.entries.length === 0);
+  const isLogEmpty = useStoreState(state => state.entries.length === 0);
   const { savingFormat, exportFile, importFile } = useFileActions();
 
   return (

@@ -15,7 +15,7 @@ import type { ImportChanges } from '@/features/backup/hooks/use-import-actions';
 import { useImportPlan } from '@/features/backup/hooks/use-import-plan';
 import type { ImportSource } from '@/features/backup/import-source';
 import { useLocale } from '@/i18n/locale';
-import { useAppState } from '@/store/store-hooks';
+import { useStoreState } from '@/store/store-hooks';
 
 /** Returns the settings in `source` if they differ from `currentSettings`. */
 function getOfferedSettings(
@@ -38,8 +38,8 @@ export function ImportPreview({
   onImport
 }: ImportPreviewProps): ReactNode {
   const { backup } = useLocale().messages;
-  const currentSettings = useAppState(state => state.settings);
-  const isLogEmpty = useAppState(state => state.entries.length === 0);
+  const currentSettings = useStoreState(state => state.settings);
+  const isLogEmpty = useStoreState(state => state.entries.length === 0);
   const [settingsChoice, setSettingsChoice] = useState<SettingsChoice>(
     isLogEmpty ? 'restore' : 'keep'
   );

@@ -45,9 +45,9 @@ function QuestionCard<Value extends string>({
       </Stack>
       <SegmentedControl
         accessibilityLabel={title}
-        options={options.map(({ label }, index) => ({ label, value: index }))}
-        value={options.findIndex(option => option.value === value)}
-        onChange={index => onChange(options[index]!.value)}
+        options={options}
+        value={value}
+        onChange={onChange}
       />
     </Card>
   );
@@ -101,7 +101,7 @@ export function CsvQuestions({
           options={DATE_ORDERS.map(value => ({
             value,
             label: locale.formatDate(
-              new Date(ambiguousDateRow.dateReadings[value]!.createdAt)
+              new Date(ambiguousDateRow.parsedDates[value]!.createdAt)
             )
           }))}
           value={choices.dateOrder}

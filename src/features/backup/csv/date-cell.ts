@@ -13,7 +13,7 @@ const TIME_24_HOUR_PATTERN =
 const TIME_12_HOUR_PATTERN =
   /\s(0?[1-9]|1[0-2]):([0-5]\d)(?::([0-5]\d))?\s?([AP]M)$/i;
 
-export interface DateReading {
+export interface ParsedDate {
   /** Noon for a date without a time, so that travel does not change its day. */
   createdAt: string;
   /** The start of the day for a date without a time, otherwise null. */
@@ -21,9 +21,9 @@ export interface DateReading {
 }
 
 /** A cell's value in each date order; null where it is not a valid date. */
-export type DateReadings = Record<DateOrder, DateReading | null>;
+export type ParsedDates = Record<DateOrder, ParsedDate | null>;
 
-function createReading(day: Date, timeMatch: string[] | null): DateReading {
+function createParsedDate(day: Date, timeMatch: string[] | null): ParsedDate {
   const [, hours = 12, minutes = 0, seconds = 0, period] = timeMatch ?? [];
   const periodStartHour = period?.toUpperCase() === 'PM' ? 12 : 0;
   const date = new Date(day);
@@ -40,16 +40,16 @@ function createReading(day: Date, timeMatch: string[] | null): DateReading {
 }
 
 /** Parses ISO 8601 with a UTC offset, and returns null for any other `cell`. */
-function parseTimestamp(cell: string): DateReadings | null {
+function parseTimestamp(cell: string): ParsedDates | null {
   const createdAt = UTC_OFFSET_PATTERN.test(cell) && normalizeTimestamp(cell);
 
   if (!createdAt || createdAt < String(MIN_ENTRY_YEAR)) {
     return null;
   }
 
-  const reading = { createdAt, dayStart: null };
+  const parsedDate = { createdAt, dayStart: null };
 
-  return { dayFirst: reading, monthFirst: reading };
+  return { dayFirst: parsedDate, monthFirst: parsedDate };
 }
 
 /** Returns the local time of an ISO 8601 `timestamp` in a form that spreadsheets parse. */
@@ -59,7 +59,7 @@ export function formatDateCell(timestamp: string): string {
 
 /** Compares with the clock time in `timestamp`, ignoring a dropped time or seconds. */
 function matchesClockTime(
-  { createdAt, dayStart }: DateReading,
+  { createdAt, dayStart }: ParsedDate,
   timestamp: string
 ): boolean {
   const clockTime = parseISO(formatDateCell(timestamp));
@@ -69,18 +69,21 @@ function matchesClockTime(
     : isSameDay(dayStart, clockTime);
 }
 
-/** True if no reading is the time of `timestamp`, at its own UTC offset or the phone's. */
-function isDateEdited(readings: DateReadings, timestamp: string): boolean {
-  const validReadings = Object.values(readings).filter(
-    reading => reading !== null
+/** True if none of `parsedDates` is the time of `timestamp`, at its own UTC offset or the phone's. */
+function isDateEdited(parsedDates: ParsedDates, timestamp: string): boolean {
+  const validDates = Object.values(parsedDates).filter(
+    parsedDate => parsedDate !== null
   );
 
   return (
-    validReadings.length > 0 &&
-    !validReadings.some(
-      reading =>
-        matchesClockTime(reading, timestamp) ||
-        matchesClockTime(reading, formatRFC3339(normalizeTimestamp(timestamp)!))
+    validDates.length > 0 &&
+    !validDates.some(
+      parsedDate =>
+        matchesClockTime(parsedDate, timestamp) ||
+        matchesClockTime(
+          parsedDate,
+          formatRFC3339(normalizeTimestamp(timestamp)!)
+        )
     )
   );
 }
@@ -92,17 +95,18 @@ function isDateEdited(readings: DateReadings, timestamp: string): boolean {
 export function createDateParser(): (
   dateCell: string,
   timestampCell: string
-) => DateReadings {
+) => ParsedDates {
   const parseDayOnce = memoizeByText(parseDay);
 
-  function parseLocalDate(cell: string): DateReadings {
+  function parseLocalDate(cell: string): ParsedDates {
     const timeMatch =
       TIME_24_HOUR_PATTERN.exec(cell) ?? TIME_12_HOUR_PATTERN.exec(cell);
     const days = parseDayOnce(cell.slice(0, timeMatch?.index));
 
     return {
-      dayFirst: days.dayFirst && createReading(days.dayFirst, timeMatch),
-      monthFirst: days.monthFirst && createReading(days.monthFirst, timeMatch)
+      dayFirst: days.dayFirst && createParsedDate(days.dayFirst, timeMatch),
+      monthFirst:
+        days.monthFirst && createParsedDate(days.monthFirst, timeMatch)
     };
   }
 
@@ -111,12 +115,12 @@ export function createDateParser(): (
   );
 
   return (dateCell, timestampCell) => {
-    const exactReadings = parseTimestamp(timestampCell);
+    const exactDates = parseTimestamp(timestampCell);
     const isExact =
-      exactReadings !== null &&
+      exactDates !== null &&
       (dateCell === formatDateCell(timestampCell) ||
         !isDateEdited(parseDateCell(dateCell), timestampCell));
 
-    return isExact ? exactReadings : parseDateCell(dateCell);
+    return isExact ? exactDates : parseDateCell(dateCell);
   };
 }

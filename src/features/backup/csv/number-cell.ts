@@ -36,7 +36,7 @@ function parseAmbiguousDecimal(
   decimalSeparator: DecimalSeparator | null
 ): number | null {
   if (decimalSeparator === null) {
-    // Nobody lifts 10,000 or more, so from "10.000" up the digits are decimals.
+    // 10,000 is far above `MAX_WEIGHT`, so from "10.000" up the digits are decimals.
     return parseDecimal(cell) >= 10 ? parseDecimal(cell) : null;
   }
 
@@ -45,7 +45,7 @@ function parseAmbiguousDecimal(
     : parseGroupedDecimal(cell);
 }
 
-/** Returns 0 for an empty `cell`, and null unless it has exactly one reading. */
+/** Returns 0 for an empty `cell`, and null if it is invalid or ambiguous. */
 export function parseNumberCell(
   cell: string,
   decimalSeparator: DecimalSeparator | null

@@ -1,7 +1,7 @@
 import { MAX_REPS } from '@/domain/one-rep-max';
 import { roundHalfUp } from '@/domain/rounding';
 import { convertWeight, MAX_WEIGHT, type Unit } from '@/domain/units';
-import type { DateReading } from '@/features/backup/csv/date-cell';
+import type { ParsedDate } from '@/features/backup/csv/date-cell';
 import { parseNumberCell } from '@/features/backup/csv/number-cell';
 import type { DateOrder } from '@/features/backup/csv/parse-day';
 import type { CsvRow } from '@/features/backup/csv/read-rows';
@@ -31,7 +31,7 @@ export interface CsvChoices {
 export interface ParsedRow {
   weightKg: number;
   reps: number;
-  date: DateReading;
+  date: ParsedDate;
 }
 
 function parseUnitCell(cell: string): Unit | null {
@@ -67,7 +67,7 @@ export function createRowParser(
     const weight = parseWeight(row.weight);
     const reps = parseNumber(row.reps);
     const unit = parseUnit(row.unit);
-    const date = row.dateReadings[dateOrder];
+    const date = row.parsedDates[dateOrder];
 
     if (row.isMalformed) {
       return 'malformed';

@@ -50,11 +50,11 @@ export function* planCsvImport(
   table: CsvTable,
   { log, choices, now, createId }: PlanOptions
 ): Task<ImportPlan> {
-  const logShare = log.length / (log.length + table.rows.length);
+  const logProgressFraction = log.length / (log.length + table.rows.length);
   const matchDuplicate = yield* scaleProgress(
     createDuplicateMatcher(log),
     0,
-    logShare
+    logProgressFraction
   );
   const parseRow = createRowParser(table, choices);
   const resolveName = createNameResolver(log);
@@ -99,7 +99,7 @@ export function* planCsvImport(
 
   yield* scaleProgress(
     processInBatches(table.rows, batch => batch.forEach(planRow)),
-    logShare,
+    logProgressFraction,
     1
   );
 

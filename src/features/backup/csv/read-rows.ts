@@ -1,7 +1,7 @@
 import { parse, type ParseResult } from 'papaparse';
 import {
   createDateParser,
-  type DateReadings
+  type ParsedDates
 } from '@/features/backup/csv/date-cell';
 import type { Column, CsvHeader } from '@/features/backup/csv/header';
 import type { ImportFailure } from '@/features/backup/import-failure';
@@ -15,7 +15,7 @@ export interface CsvRow {
   rowNumber: number;
   /** True if the row's cells do not correspond to the header's. */
   isMalformed: boolean;
-  dateReadings: DateReadings;
+  parsedDates: ParsedDates;
   date: string;
   exercise: string;
   weight: string;
@@ -55,7 +55,7 @@ function parseChunk(
   }
 }
 
-/** Returns the index of a row whose unbalanced quote absorbed the rows after it. */
+/** Returns the index of a row with an unclosed quote, whose cell then contains later rows. */
 function findUnclosedQuote(
   { data, errors }: Chunk,
   newline: string
@@ -101,7 +101,7 @@ function createRowReader(
     return {
       rowNumber,
       isMalformed: isTruncated || cells.length > header.cellCount,
-      dateReadings: parseDate(date, getCell(cells, 'timestamp')),
+      parsedDates: parseDate(date, getCell(cells, 'timestamp')),
       date,
       exercise: getCell(cells, 'exercise'),
       weight,

@@ -23,22 +23,22 @@ export interface CsvTable {
 }
 
 /** False for a totals row or a note below the table, which have no date. */
-function isWellFormed({ isMalformed, dateReadings }: CsvRow): boolean {
+function isWellFormed({ isMalformed, parsedDates }: CsvRow): boolean {
   return (
-    !isMalformed && (dateReadings.dayFirst ?? dateReadings.monthFirst) !== null
+    !isMalformed && (parsedDates.dayFirst ?? parsedDates.monthFirst) !== null
   );
 }
 
 /** True if the date of `row` is valid in `order` only. */
-function provesDateOrder({ dateReadings }: CsvRow, order: DateOrder): boolean {
+function provesDateOrder({ parsedDates }: CsvRow, order: DateOrder): boolean {
   return (
-    (dateReadings.dayFirst === null || dateReadings.monthFirst === null) &&
-    dateReadings[order] !== null
+    (parsedDates.dayFirst === null || parsedDates.monthFirst === null) &&
+    parsedDates[order] !== null
   );
 }
 
-function hasAmbiguousDate({ dateReadings }: CsvRow): boolean {
-  const { dayFirst, monthFirst } = dateReadings;
+function hasAmbiguousDate({ parsedDates }: CsvRow): boolean {
+  const { dayFirst, monthFirst } = parsedDates;
 
   return (
     dayFirst !== null &&

@@ -55,12 +55,9 @@ export function useFileActions(): FileActions {
 
     setSavingFormat(format);
     const text = await runTask(serialize(getState()));
-
-    if (text !== null) {
-      directory.writeFile(createFileName(new Date()), mimeType, text);
-      playHaptic('save');
-      actions.showToast({ text: backup.saved[format], tone: 'success' });
-    }
+    directory.writeFile(createFileName(new Date()), mimeType, text);
+    playHaptic('save');
+    actions.showToast({ text: backup.saved[format], tone: 'success' });
   }
 
   async function openImportScreen(): Promise<void> {

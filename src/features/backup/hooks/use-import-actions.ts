@@ -4,7 +4,7 @@ import type { Settings } from '@/domain/settings';
 import { createLocale } from '@/i18n/locale';
 import { useDevice } from '@/lib/device';
 import { useStackNavigation } from '@/lib/routes';
-import { useActions, useAppState } from '@/store/store-hooks';
+import { useActions, useStoreState } from '@/store/store-hooks';
 
 export interface ImportChanges {
   addedEntries: Log;
@@ -25,7 +25,7 @@ export function useImportActions(): ImportActions {
   const { discardEntries, importEntries, showToast, updateSettings } =
     useActions();
   const navigation = useStackNavigation();
-  const [previousSettings] = useState(useAppState(state => state.settings));
+  const [previousSettings] = useState(useStoreState(state => state.settings));
   const [appliedChanges, setAppliedChanges] = useState<ImportChanges | null>(
     null
   );

@@ -1,27 +1,17 @@
-import { useEffect, useState } from 'react';
-import type { Log } from '@/domain/log-entry';
+import { useCallback } from 'react';
 import type { CsvChoices } from '@/features/backup/csv/parse-row';
-import type { ImportFailure } from '@/features/backup/import-failure';
+import {
+  useImportTask,
+  type TaskState
+} from '@/features/backup/hooks/use-import-task';
 import type { ImportPlan } from '@/features/backup/import-plan';
 import type { ImportSource } from '@/features/backup/import-source';
 import { planImport } from '@/features/backup/plan-import';
-import { runTask } from '@/features/backup/task';
+import { runTask, type RunTaskOptions } from '@/features/backup/task';
 import { createEntryId } from '@/lib/entry-id';
-import { useAppState } from '@/store/store-hooks';
+import { useStoreState } from '@/store/store-hooks';
 
-type PlanState =
-  | { kind: 'unanswered' }
-  | { kind: 'running'; progress: number }
-  | ImportPlan
-  | ImportFailure;
-
-interface PlanUpdate {
-  log: Log;
-  choices: CsvChoices;
-  state: PlanState;
-}
-
-function hasOpenQuestion(source: ImportSource, choices: CsvChoices): boolean {
+function hasMissingChoice(source: ImportSource, choices: CsvChoices): boolean {
   return (
     source.kind === 'csv' &&
     ((source.unitlessRow !== undefined && choices.unit === null) ||
@@ -33,33 +23,24 @@ function hasOpenQuestion(source: ImportSource, choices: CsvChoices): boolean {
 export function useImportPlan(
   source: ImportSource,
   choices: CsvChoices
-): PlanState {
-  const log = useAppState(state => state.entries);
-  const [update, setUpdate] = useState<PlanUpdate | null>(null);
-  const isUnanswered = hasOpenQuestion(source, choices);
+): TaskState<ImportPlan> | { kind: 'unanswered' } {
+  const log = useStoreState(state => state.entries);
+  const isUnanswered = hasMissingChoice(source, choices);
 
-  useEffect(() => {
-    if (isUnanswered) {
-      return;
-    }
+  const createPlan = useCallback(
+    (options: RunTaskOptions) => {
+      const task = planImport(source, {
+        log,
+        choices,
+        now: new Date(),
+        createId: createEntryId
+      });
 
-    const controller = new AbortController();
-    const options = { log, choices, now: new Date(), createId: createEntryId };
+      return runTask(task, options);
+    },
+    [source, log, choices]
+  );
+  const state = useImportTask(isUnanswered ? null : createPlan);
 
-    void runTask(planImport(source, options), {
-      signal: controller.signal,
-      onProgress: progress =>
-        setUpdate({ log, choices, state: { kind: 'running', progress } })
-    }).then(state => state && setUpdate({ log, choices, state }));
-
-    return () => controller.abort();
-  }, [source, log, choices, isUnanswered]);
-
-  if (isUnanswered) {
-    return { kind: 'unanswered' };
-  }
-
-  return update?.log === log && update.choices === choices
-    ? update.state
-    : { kind: 'running', progress: 0 };
+  return isUnanswered ? { kind: 'unanswered' } : state;
 }

@@ -6,13 +6,9 @@ import { Text } from '@/components/ui/text';
 import type { Log } from '@/domain/log-entry';
 import { calculateVolumeKg, findBestEntry } from '@/domain/log-stats';
 import { NO_VALUE, useLocale } from '@/i18n/locale';
+import { allowBreakBeforeUnit } from '@/i18n/weight-formatters';
 import { useSetting } from '@/store/store-hooks';
 import { SPACE } from '@/theme/metrics';
-
-/** Lets the unit of a long volume wrap, so that the number never does. */
-function allowBreakBeforeUnit(weightText: string): string {
-  return weightText.replace(/\u00a0(?=\D)/, ' ');
-}
 
 interface StatTileProps {
   label: string;

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Toast } from '@/components/ui/toast';
 import { useLocale } from '@/i18n/locale';
 import { useDevice } from '@/lib/device';
-import { useActions, useAppState } from '@/store/store-hooks';
+import { useActions, useStoreState } from '@/store/store-hooks';
 
 const UNDO_PERIOD_MS = 5000;
 /** Moving a screen reader's focus to the button takes longer than a tap. */
@@ -49,7 +49,7 @@ function OpenUndoToast({ deletedCount }: { deletedCount: number }): ReactNode {
 }
 
 export function UndoToast(): ReactNode {
-  const deletedCount = useAppState(state => state.deletedEntries.length);
+  const deletedCount = useStoreState(state => state.deletedEntries.length);
 
   return deletedCount > 0 && <OpenUndoToast deletedCount={deletedCount} />;
 }

@@ -17,7 +17,7 @@ import { useEntryEditor } from '@/features/log/hooks/use-entry-editor';
 import { NO_VALUE, useLocale } from '@/i18n/locale';
 import { useDevice } from '@/lib/device';
 import type { StackScreenProps } from '@/lib/routes';
-import { useActions, useAppState, useSetting } from '@/store/store-hooks';
+import { useActions, useStoreState, useSetting } from '@/store/store-hooks';
 
 function EstimateRow({ set }: { set: LiftSet | null }): ReactNode {
   const { messages, formatEstimate } = useLocale();
@@ -99,7 +99,7 @@ function EntryForm({ entry }: { entry: LogEntry }): ReactNode {
 export function EditEntryScreen({
   route
 }: StackScreenProps<'EditEntry'>): ReactNode {
-  const log = useAppState(state => state.entries);
+  const log = useStoreState(state => state.entries);
   // Read once, so that the form stays visible while the screen closes after Delete.
   const [entry] = useState(() =>
     log.findLast(({ id }) => id === route.params.entryId)

@@ -4,7 +4,6 @@ import { ControlRow } from '@/components/ui/control-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { WeightSettingField } from '@/components/weight/weight-setting-field';
 import { MAX_BAR_WEIGHT, STANDARD_BAR_WEIGHTS } from '@/domain/equipment';
-import { EQUIPMENT_SETTING_KEYS } from '@/domain/settings';
 import { WEIGHT_STEP } from '@/domain/units';
 import { useLocale } from '@/i18n/locale';
 import { useActions, useEquipment } from '@/store/store-hooks';
@@ -15,7 +14,7 @@ type BarOption = number | 'custom';
 /** A `ListCard` row that edits the stored bar weight of the current unit. */
 export function BarWeightRow({ label }: { label: string }): ReactNode {
   const { messages, formatNumber, formatWeight } = useLocale();
-  const { updateSettings } = useActions();
+  const { updateEquipment } = useActions();
   const { unit, barWeight } = useEquipment();
   // Keeps the field open on a standard weight, such as the 15 of "15.5".
   const [customWeight, setCustomWeight] = useState<number | null>(null);
@@ -24,7 +23,7 @@ export function BarWeightRow({ label }: { label: string }): ReactNode {
     !STANDARD_BAR_WEIGHTS[unit].includes(barWeight);
 
   function storeBarWeight(weight: number): void {
-    updateSettings({ [EQUIPMENT_SETTING_KEYS[unit].barWeight]: weight });
+    updateEquipment(unit, { barWeight: weight });
   }
 
   function selectOption(option: BarOption): void {

@@ -4,7 +4,6 @@ import { ActionRow } from '@/components/ui/action-row';
 import { ListCard } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { DEFAULT_INVENTORY } from '@/domain/equipment';
-import { EQUIPMENT_SETTING_KEYS } from '@/domain/settings';
 import type { Unit } from '@/domain/units';
 import { useLocale } from '@/i18n/locale';
 import { useActions } from '@/store/store-hooks';
@@ -12,14 +11,13 @@ import { useActions } from '@/store/store-hooks';
 /** Resets the plates and the collar of `unit`, after a confirmation. */
 export function ResetInventorySection({ unit }: { unit: Unit }): ReactNode {
   const { common, plates } = useLocale().messages;
-  const { updateSettings } = useActions();
+  const { updateEquipment } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function resetInventory(): void {
-    const keys = EQUIPMENT_SETTING_KEYS[unit];
-    updateSettings({
-      [keys.inventory]: DEFAULT_INVENTORY[unit],
-      [keys.collarWeight]: 0
+    updateEquipment(unit, {
+      inventory: DEFAULT_INVENTORY[unit],
+      collarWeight: 0
     });
   }
 

@@ -6,27 +6,24 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { WeightSettingField } from '@/components/weight/weight-setting-field';
 import { MAX_COLLAR_WEIGHT, type PairCount } from '@/domain/equipment';
-import { EQUIPMENT_SETTING_KEYS } from '@/domain/settings';
 import { UNITS } from '@/domain/units';
 import { PlateStockRow } from '@/features/plates/components/plate-stock-row';
 import { ResetInventorySection } from '@/features/plates/components/reset-inventory-section';
 import { useLocale } from '@/i18n/locale';
-import { useActions, useSetting } from '@/store/store-hooks';
+import { useActions, useEquipment, useSetting } from '@/store/store-hooks';
 
 const COLLAR_STEP = 0.25;
 
 export function PlateInventoryScreen(): ReactNode {
   const { plates } = useLocale().messages;
-  const { updateSettings } = useActions();
+  const { updateEquipment } = useActions();
   const appUnit = useSetting('unit');
   const [unit, setUnit] = useState(appUnit);
-  const keys = EQUIPMENT_SETTING_KEYS[unit];
-  const inventory = useSetting(keys.inventory);
-  const collarWeight = useSetting(keys.collarWeight);
+  const { inventory, collarWeight } = useEquipment(unit);
 
   function changePairCount(plate: number, pairCount: PairCount): void {
-    updateSettings({
-      [keys.inventory]: inventory.map(stock =>
+    updateEquipment(unit, {
+      inventory: inventory.map(stock =>
         stock.plate === plate ? { plate, pairCount } : stock
       )
     });
@@ -67,7 +64,7 @@ export function PlateInventoryScreen(): ReactNode {
           maximum={MAX_COLLAR_WEIGHT[unit]}
           step={COLLAR_STEP}
           isOptional
-          onChange={weight => updateSettings({ [keys.collarWeight]: weight })}
+          onChange={weight => updateEquipment(unit, { collarWeight: weight })}
         />
         <Text variant="caption" color="mutedText">
           {plates.collarHint}

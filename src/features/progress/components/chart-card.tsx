@@ -27,7 +27,7 @@ export function ChartCard({ days }: { days: readonly DailyBest[] }): ReactNode {
   const selectedIndex = days.indexOf(selectedDay);
   const { e1rmKg, weightKg, reps } = selectedDay.entry;
   const estimateText = formatEstimate(e1rmKg, unit);
-  const setText = formatSet(formatLoggedWeight(weightKg, unit), reps);
+  const liftSetText = formatSet(formatLoggedWeight(weightKg, unit), reps);
   const dateText = formatDate(selectedDay.date);
 
   function selectAdjacentDay({ nativeEvent }: AccessibilityActionEvent): void {
@@ -41,7 +41,7 @@ export function ChartCard({ days }: { days: readonly DailyBest[] }): ReactNode {
         accessible
         accessibilityRole="adjustable"
         aria-label={summary.description}
-        aria-valuetext={`${dateText}, ${estimateText}, ${setText}`}
+        aria-valuetext={`${dateText}, ${estimateText}, ${liftSetText}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={selectAdjacentDay}
       >
@@ -53,7 +53,7 @@ export function ChartCard({ days }: { days: readonly DailyBest[] }): ReactNode {
         </Text>
         <SplitRow style={styles.details}>
           <Text variant="caption" isTabular>
-            {setText}
+            {liftSetText}
           </Text>
           <Text variant="caption" isTabular>
             {dateText}

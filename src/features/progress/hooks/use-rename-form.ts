@@ -7,7 +7,7 @@ import {
 } from '@/domain/exercise-name';
 import { findExercise, type Exercise } from '@/domain/exercises';
 import { useStackNavigation } from '@/lib/routes';
-import { useActions, useAppState } from '@/store/store-hooks';
+import { useActions, useStoreState } from '@/store/store-hooks';
 
 interface RenameForm {
   text: string;
@@ -25,7 +25,7 @@ interface RenameForm {
 export function useRenameForm(exerciseName: string): RenameForm {
   const navigation = useStackNavigation();
   const { renameExercise } = useActions();
-  const currentLog = useAppState(state => state.entries);
+  const currentLog = useStoreState(state => state.entries);
   // Read once, so that the form does not change while the screen closes after Save.
   const [log] = useState(currentLog);
   const [text, setText] = useState(

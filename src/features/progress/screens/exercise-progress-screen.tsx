@@ -1,5 +1,5 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -58,12 +58,6 @@ export function ExerciseProgressScreen({
   const { exerciseName } = route.params;
   const log = useFocusedLog();
   const exercise = findExercise(log, exerciseName);
-
-  // From iOS 26 a right swipe anywhere goes back, which conflicts with scrubbing.
-  useLayoutEffect(
-    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
-    [navigation]
-  );
 
   // The screen stays open without entries, so that Undo can bring its content back.
   if (!exercise) {

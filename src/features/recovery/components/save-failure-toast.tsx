@@ -7,13 +7,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SplitRow } from '@/components/ui/split-row';
 import { Toast } from '@/components/ui/toast';
 import { useLocale } from '@/i18n/locale';
-import { useActions, useAppState } from '@/store/store-hooks';
+import { useActions, useStoreState } from '@/store/store-hooks';
 
 /** Stays until a save succeeds or the lifter closes it. */
 export function SaveFailureToast(): ReactNode {
   const { common, recovery } = useLocale().messages;
   const { flushChanges, hideSaveFailure } = useActions();
-  const isShown = useAppState(state => state.isSaveFailureShown);
+  const isShown = useStoreState(state => state.isSaveFailureShown);
 
   if (!isShown) {
     return null;

@@ -6,13 +6,13 @@ import { Dialog } from '@/components/ui/dialog';
 import { Section } from '@/components/ui/section';
 import { useLocale } from '@/i18n/locale';
 import { useDevice } from '@/lib/device';
-import { useActions, useAppState } from '@/store/store-hooks';
+import { useActions, useStoreState } from '@/store/store-hooks';
 
 export function DeleteAllSection(): ReactNode {
   const { common, settings } = useLocale().messages;
   const { deleteAllEntries, showToast } = useActions();
   const { playHaptic } = useDevice();
-  const entryCount = useAppState(state => state.entries.length);
+  const entryCount = useStoreState(state => state.entries.length);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteAll(): void {

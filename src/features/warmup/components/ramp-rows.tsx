@@ -6,25 +6,16 @@ import { PressableRow } from '@/components/ui/pressable-row';
 import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import type { PlateLoad, PlateResult } from '@/domain/plates/plate-load';
-import type { Unit } from '@/domain/units';
 import type { WarmupStep } from '@/domain/warmup/schemes';
 import { LoadStatusBadge } from '@/features/plates/components/load-status-badge';
 import { PlateTags } from '@/features/plates/components/plate-tags';
 import { describeResult, describeStack } from '@/features/plates/plate-text';
 import { formatSet } from '@/i18n/format-set';
-import { NO_VALUE, useLocale, type Locale } from '@/i18n/locale';
+import { NO_VALUE, useLocale } from '@/i18n/locale';
+import { allowBreakBeforeUnit } from '@/i18n/weight-formatters';
 import { useEquipment } from '@/store/store-hooks';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
-
-/** Unlike `formatWeight`, lets the unit wrap: "135 фунтів" in large text is wider than a row. */
-function formatWrappableWeight(
-  weight: number,
-  unit: Unit,
-  { messages, formatNumber }: Locale
-): string {
-  return `${formatNumber(weight)} ${messages.common.unitAfterValue(unit, weight)}`;
-}
 
 interface WarmupSetRowProps {
   setNumber: number;
@@ -44,7 +35,8 @@ export function WarmupSetRow({
   const equipment = useEquipment();
   const { common, plates, warmup } = locale.messages;
   const weightText =
-    load && formatWrappableWeight(load.achieved, equipment.unit, locale);
+    load &&
+    allowBreakBeforeUnit(locale.formatWeight(load.achieved, equipment.unit));
   const labelParts = [
     warmup.set(setNumber),
     `${percent}%`,
@@ -124,7 +116,9 @@ export function WorkingSetRow({
             isTabular
           >
             {result
-              ? formatWrappableWeight(result.achieved, equipment.unit, locale)
+              ? allowBreakBeforeUnit(
+                  locale.formatWeight(result.achieved, equipment.unit)
+                )
               : NO_VALUE}
           </Text>
           {result && result.status !== 'exact' && (

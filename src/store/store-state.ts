@@ -7,7 +7,7 @@ export interface ToastMessage {
   tone: 'success' | 'record' | 'danger';
 }
 
-export interface AppState extends StoredState {
+export interface StoreState extends StoredState {
   /** The deletions that Undo can still revert, oldest first. */
   deletedEntries: readonly DeletedEntry[];
   /** `id` differs for each toast, so a repeated message is shown again. */
@@ -15,4 +15,4 @@ export interface AppState extends StoredState {
   isSaveFailureShown: boolean;
 }
 
-export type StateStore = StoreApi<AppState>;
+export type StateStore = StoreApi<StoreState>;
