@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openApp, openTab, pressButton } from './support/actions';
+import { chooseFile, openApp, openTab, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 
 async function exportFile(page, buttonName) {
@@ -7,12 +7,6 @@ async function exportFile(page, buttonName) {
   await pressButton(page, buttonName);
 
   return (await download).path();
-}
-
-async function chooseImportFile(page, path) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Import from file/);
-  await (await fileChooser).setFiles(path);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -25,7 +19,7 @@ test('a backup restores the log on an empty install', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');
 
-  await chooseImportFile(page, path);
+  await chooseFile(page, /^Import from file/, path);
   await pressButton(page, 'Import');
   await pressButton(page, 'Open log');
 
@@ -35,7 +29,7 @@ test('a backup restores the log on an empty install', async ({ page }) => {
 test('the exported CSV adds nothing to its own log', async ({ page }) => {
   const path = await exportFile(page, /^Export CSV/);
 
-  await chooseImportFile(page, path);
+  await chooseFile(page, /^Import from file/, path);
 
   await expect(page.getByLabel('Already in your log, 40')).toBeVisible();
 });

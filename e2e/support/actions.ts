@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 interface OpenAppOptions {
   /** The stored file's initial content, without its version. */
@@ -49,6 +49,17 @@ export async function fillField(
   text: string
 ): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Presses the button `buttonName`, and answers its file chooser with `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: RegExp,
+  file: Parameters<FileChooser['setFiles']>[0]
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
 }
 
 /** Drags `row` to the left with the mouse by `distance` pixels. */
