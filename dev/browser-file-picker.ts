@@ -8,6 +8,8 @@ function pickFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
 
     input.onchange = () => {
+      // The screen benchmark times an import from here.
+      performance.mark('file-picked');
       const file = input.files?.[0];
       resolve(
         file ? { uri: URL.createObjectURL(file), byteCount: file.size } : null
