@@ -1,5 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+  type Ref
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ListCardCell } from '@/components/ui/card';
@@ -12,6 +17,9 @@ import { useToday } from '@/lib/use-today';
 import { SPACE } from '@/theme/metrics';
 
 export type LogListItem = HistoryItem | ExerciseItem;
+
+/** How far beyond the screen rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
 
 /** Lets the last rows scroll above the keyboard, which does not resize the window. */
 function KeyboardSpacer(): ReactNode {
@@ -36,6 +44,8 @@ export function LogList({
   onEndReached
 }: LogListProps): ReactNode {
   const today = useToday();
+  // The first paint waits only for the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   function renderItem({ item }: { item: LogListItem }): ReactElement {
     if (item.type === 'day') {
@@ -64,6 +74,7 @@ export function LogList({
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={renderItem}
+      drawDistance={drawDistance}
       ListHeaderComponent={header}
       ListFooterComponent={KeyboardSpacer}
       onEndReached={onEndReached}
