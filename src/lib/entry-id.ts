@@ -15,7 +15,8 @@ function createRandomText(length: number): string {
     ID_ALPHABET.charCodeAt(byte % ID_ALPHABET.length)
   );
 
-  return String.fromCharCode(...characterCodes);
+  // Spread syntax would iterate over the array, which takes twice as long.
+  return Reflect.apply(String.fromCharCode, null, characterCodes);
 }
 
 export function createEntryId(): string {
