@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-/** The earliest year that an edit or an import can give an entry. */
+/** The earliest year that an edit or a CSV import can give an entry. */
 export const MIN_ENTRY_YEAR = 1970;
 
 const ISO_TIMESTAMP_PATTERN =

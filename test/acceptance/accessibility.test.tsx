@@ -33,7 +33,7 @@ test.each([
     'Plates in reverse mode',
     async () => {
       await openTab('Диски');
-      await selectOption('Порахувати');
+      await selectOption('За дисками');
     }
   ],
   [

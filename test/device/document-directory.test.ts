@@ -33,7 +33,7 @@ test('a valid file loads after a transient read error', async () => {
   expect((await repository.load(buildSettings())).status).toBe('valid');
 });
 
-test('a file that iOS cannot decode is corrupt', async () => {
+test('a file that is truncated inside a character is corrupt on iOS', async () => {
   new File(Paths.document, 'chalkset.json').write(Uint8Array.of(0x7b, 0xd0));
   jest
     .spyOn(File.prototype, 'text')

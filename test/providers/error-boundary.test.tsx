@@ -20,7 +20,7 @@ test('a render error shows a translated screen whose retry reopens the app', asy
   await pressButton(/^Squat, /);
   expect(screen.getByText('Щось пішло не так')).toBeVisible();
 
-  await pressButton('Спробувати ще');
+  await pressButton('Спробувати ще раз');
 
   expect(screen.getByLabelText('Вправа')).toHaveDisplayValue('Squat');
 });

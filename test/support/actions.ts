@@ -83,23 +83,21 @@ export async function saveSet(values) {
   await pressButton('Save to log');
 }
 
-/** Returns before the row's animation ends. */
-export async function releaseSwipe(
+/** Sends a swipe's events. Call it inside `act`. */
+export function fireSwipe(
   entry,
   { translationX = -200, finalState = State.END } = {}
 ) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: -15 },
-      { translationX },
-      { state: finalState, translationX, velocityX: 0 }
-    ])
-  );
+  fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), [
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX: -15 },
+    { translationX },
+    { state: finalState, translationX, velocityX: 0 }
+  ]);
 }
 
 export async function swipeEntry(entry, options) {
-  await releaseSwipe(entry, options);
+  await act(async () => fireSwipe(entry, options));
   await advanceTime(200);
 }
 

@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   extractExerciseName,
+  fireSwipe,
   getEntryRowLabels,
   openTab,
   performAccessibilityAction,
   pressButton,
-  releaseSwipe,
   renderTab,
   swipeEntry
 } from '../../support/actions';
@@ -21,6 +22,16 @@ const [squat, bench] = entries;
 
 function getRowNames() {
   return getEntryRowLabels().map(extractExerciseName);
+}
+
+/** Returns the distinct horizontal offsets of the mounted rows. */
+function getRowOffsets() {
+  const offsets = screen.root
+    .findAll(node => node.props.jestAnimatedStyle)
+    .map(node => getAnimatedStyle(node).transform?.[0]?.translateX)
+    .filter(offset => offset !== undefined);
+
+  return [...new Set(offsets)];
 }
 
 describe('deleting', () => {
@@ -125,14 +136,16 @@ describe('Undo', () => {
 
 test('a row whose swipe ends on another tab is usable after Undo', async () => {
   await renderTab('Log', { entries });
-  await releaseSwipe(bench);
+  await act(async () => fireSwipe(bench));
   await openTab('Plates');
   await advanceTime(200);
 
   await pressButton('Undo');
   await openTab('Log');
+  await advanceTime(100);
 
   expect(screen.getByRole('button', { name: /^Bench/ })).toBeEnabled();
+  expect(getRowOffsets()).toEqual([0]);
 });
 
 test('Undo stays longer while a screen reader is on', async () => {
@@ -143,4 +156,17 @@ test('Undo stays longer while a screen reader is on', async () => {
   await advanceTime(25_000);
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+test('a swipe that ends before the next render leaves no row off screen', async () => {
+  const longLog = Array.from({ length: 60 }, () => buildEntry());
+  await renderTab('Log', { entries: longLog });
+
+  await act(async () => {
+    fireSwipe(longLog.at(-2));
+    await jest.advanceTimersByTimeAsync(200);
+  });
+  await advanceTime(200);
+
+  expect(getRowOffsets()).toEqual([0]);
 });

@@ -113,6 +113,17 @@ test('the form holds the latest remaining entry after a deletion', async () => {
   expect(getFormValues()).toEqual(['Squat', '100', '5']);
 });
 
+test('the form keeps its exercise when its entry is deleted', async () => {
+  const typo = buildEntry({ exercise: 'Bench', weightKg: 800 });
+  await renderApp({ entries: [...entries, typo] });
+  await openTab('Log');
+
+  await swipeEntry(typo);
+  await openTab('1RM');
+
+  expect(getFormValues()).toEqual(['Bench', '80', '8']);
+});
+
 describe('suggestions', () => {
   test('are the named exercises, the most recent first', async () => {
     await renderApp({ entries });
@@ -142,6 +153,15 @@ describe('suggestions', () => {
     await pressButton('Bench');
 
     expect(getSuggestions()).toEqual(['Squat', 'Bench', 'Front squat']);
+  });
+
+  test('start with the one that was pressed in a filtered list', async () => {
+    await renderApp({ entries });
+    enterSet({ exercise: 'fro' });
+
+    await pressButton('Front squat');
+
+    expect(getSuggestions()).toEqual(['Front squat', 'Squat', 'Bench']);
   });
 
   test('are replaced by a note when no name matches', async () => {

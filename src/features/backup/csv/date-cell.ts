@@ -7,7 +7,8 @@ import { memoizeByText } from '@/features/backup/memoize-by-text';
 
 const MINUTE_MS = 60_000;
 const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
-const UTC_OFFSET_PATTERN = /:[\d.]+ ?(?:Z|[+-]\d\d:?\d\d)$/;
+/** A numeric offset must follow seconds, since "10:00-11:30" is a time range. */
+const UTC_OFFSET_PATTERN = /(?:Z|:\d\d:[\d.]+ ?[+-]\d\d:?\d\d)$/;
 const TIME_24_HOUR_PATTERN =
   /[T\s]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?$/;
 const TIME_12_HOUR_PATTERN =

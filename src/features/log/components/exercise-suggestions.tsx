@@ -22,12 +22,14 @@ export function ExerciseSuggestions({
   const [pressedKey, setPressedKey] = useState<string | null>(null);
   const selectedKey = getExerciseKey(text);
   const recentExercises = suggestExercises(log, '');
-  // Only a typed name reorders the chips, so a pressed chip keeps its position.
+  // A chip that was pressed in the unfiltered row keeps its position.
   const suggestions =
     selectedKey === pressedKey ? recentExercises : suggestExercises(log, text);
 
   function selectExercise(exercise: Exercise): void {
-    setPressedKey(exercise.key);
+    const isInDefaultPosition =
+      suggestions.indexOf(exercise) === recentExercises.indexOf(exercise);
+    setPressedKey(isInDefaultPosition ? exercise.key : null);
     onSelect(exercise);
   }
 

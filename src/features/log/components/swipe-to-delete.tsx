@@ -38,12 +38,12 @@ export function SwipeToDelete({
     transform: [{ translateX: offset.get() }]
   }));
 
-  // `isSwiping` also resets when FlashList reuses this component for another entry.
+  // Also runs when FlashList reuses this component for another entry.
   useLayoutEffect(() => {
     if (!isSwiping) {
       offset.set(0);
     }
-  }, [isSwiping, offset]);
+  }, [entryId, isSwiping, offset]);
 
   function finishDeletion(): void {
     onDelete(entryId);

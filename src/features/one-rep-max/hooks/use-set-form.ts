@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Exercise } from '@/domain/exercises';
+import { findExercise, type Exercise } from '@/domain/exercises';
 import type { Log, LogEntry } from '@/domain/log-entry';
 import { findLatestEntry } from '@/domain/log-order';
 import {
@@ -17,13 +17,26 @@ interface SetForm {
 }
 
 /**
- * Returns the values of the entry with `entryId`, or else of the latest one. They
- * are read from `log`, so that a corrected or deleted typo is not saved again.
+ * Returns `entry` as it is now in `log`, so that a corrected typo is not saved
+ * again. If it was deleted, returns the latest entry of its exercise.
  */
-function createPrefill(log: Log, entryId: string | null): SetDraft {
-  const selectedEntry =
-    entryId === null ? undefined : log.findLast(({ id }) => id === entryId);
-  const entry = selectedEntry ?? findLatestEntry(log, new Date());
+function findCurrentEntry(log: Log, entry: LogEntry): LogEntry | undefined {
+  return (
+    log.findLast(({ id }) => id === entry.id) ??
+    findLatestEntry(
+      findExercise(log, entry.exercise)?.entries ?? [],
+      new Date()
+    )
+  );
+}
+
+function createPrefill(
+  log: Log,
+  selectedEntry: LogEntry | undefined
+): SetDraft {
+  const entry =
+    (selectedEntry && findCurrentEntry(log, selectedEntry)) ??
+    findLatestEntry(log, new Date());
 
   return entry ? createSetDraft(entry) : EMPTY_SET_DRAFT;
 }
@@ -42,21 +55,23 @@ function getTypedNumbers({
 /** The 1RM form: a prefill, overridden by what was typed since the last save. */
 export function useSetForm(): SetForm {
   const log = useFocusedLog();
-  const [prefillId, setPrefillId] = useState<string | null>(null);
+  const [selectedEntry, setSelectedEntry] = useState(() =>
+    findLatestEntry(log, new Date())
+  );
   const [typedValues, setTypedValues] = useState<Partial<SetDraft>>({});
-  const prefill = createPrefill(log, prefillId);
+  const prefill = createPrefill(log, selectedEntry);
 
   function changeDraft(changes: Partial<SetDraft>): void {
     setTypedValues(previousValues => ({ ...previousValues, ...changes }));
   }
 
-  function selectExercise({ lastEntry }: Exercise): void {
-    setPrefillId(lastEntry.id);
+  function selectExercise({ entries, lastEntry }: Exercise): void {
+    setSelectedEntry(findLatestEntry(entries, new Date()) ?? lastEntry);
     setTypedValues(getTypedNumbers);
   }
 
   function continueFromEntry(savedEntry: LogEntry): void {
-    setPrefillId(savedEntry.id);
+    setSelectedEntry(savedEntry);
     setTypedValues({});
   }
 

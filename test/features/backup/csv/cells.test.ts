@@ -137,6 +137,7 @@ test.each([
   [{ date: '46174' }, 'invalidDate'],
   [{ date: '2026-02-30' }, 'invalidDate'],
   [{ date: '0001-01-01T00:00:00Z' }, 'invalidDate'],
+  [{ date: '2026-02-07 10:00-11:30' }, 'invalidDate'],
   [{ date: '2026-13-01' }, 'invalidDate'],
   [{ date: '2026-02-07 25:00' }, 'invalidDate'],
   [{ date: '2026-12-31 18:01' }, 'futureDate'],
